@@ -1,0 +1,112 @@
+/** Forbids imports that match any pattern, with the reason. */
+const forbid = (message, group) => ({
+  'no-restricted-imports': ['error', { patterns: [{ group, message }] }],
+});
+
+const TESTS = ['**/*.test.js', '**/*.test.mjs', '**/*.spec.js', '**/testing/**'];
+const STAND_INS = '**/testing/**';
+// Packages that draw are fine anywhere; these reach the device.
+const DEVICE_PACKAGES = ['expo', 'expo-*', '!expo-status-bar', '@react-native-async-storage/*'];
+
+module.exports = {
+  root: true,
+  env: { es2024: true },
+  extends: ['airbnb', 'airbnb/hooks', 'plugin:react/jsx-runtime', 'prettier'],
+  parserOptions: { ecmaVersion: 'latest' },
+  plugins: ['react-native'],
+  ignorePatterns: ['/client/android', '/client/ios', '/client/dist', '/test-results'],
+  settings: {
+    'import/resolver': { node: { extensions: ['.js', '.native.js', '.ios.js', '.web.js'] } },
+    // The resolver predates package "exports".
+    'import/ignore': ['node_modules'],
+  },
+  rules: {
+    // Node needs the extension; Metro needs it left out to choose a platform's file.
+    'import/extensions': 'off',
+    'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],
+    'import/prefer-default-export': 'off',
+    // Writes and answers happen one after another on purpose.
+    'no-await-in-loop': 'off',
+    'no-restricted-syntax': ['error', 'ForInStatement', 'LabeledStatement', 'WithStatement'],
+    'react/jsx-filename-extension': ['error', { extensions: ['.js'] }],
+    // React 19 has no defaultProps on function components.
+    'react/require-default-props': ['error', { functions: 'defaultArguments' }],
+    'react-native/no-color-literals': 'error',
+    'react-native/no-inline-styles': 'error',
+  },
+  overrides: [
+    {
+      files: ['core/**'],
+      excludedFiles: TESTS,
+      env: { node: false },
+      globals: { setTimeout: 'readonly', clearTimeout: 'readonly' },
+      rules: {
+        ...forbid('core runs everywhere, so it imports only moment, uuid and itself.', [
+          'node:*',
+          'react*',
+          'expo*',
+          '@*',
+          '**/client/**',
+          '**/helper/**',
+          STAND_INS,
+        ]),
+        'import/no-nodejs-modules': 'error',
+      },
+    },
+    {
+      files: ['helper/**'],
+      excludedFiles: TESTS,
+      rules: forbid('The helper imports only core.', ['**/client/**', '**/scripts/**', STAND_INS]),
+    },
+    {
+      files: ['client/services/**'],
+      excludedFiles: TESTS,
+      rules: forbid('Services sit below the screens.', [
+        '**/screens/**',
+        '**/components/**',
+        '**/contexts/**',
+        '**/hooks/**',
+        '**/helper/**',
+        STAND_INS,
+      ]),
+    },
+    {
+      files: ['client/{components,constants,contexts,hooks,styles}/**'],
+      excludedFiles: TESTS,
+      rules: forbid('Only screens import screens, and only services reach the device.', [
+        '**/screens/**',
+        '**/helper/**',
+        STAND_INS,
+        ...DEVICE_PACKAGES,
+      ]),
+    },
+    {
+      files: ['client/screens/**', 'client/App.js'],
+      excludedFiles: TESTS,
+      rules: forbid('Only services reach the device.', [
+        '**/helper/**',
+        STAND_INS,
+        ...DEVICE_PACKAGES,
+      ]),
+    },
+    {
+      files: ['client/**'],
+      env: { 'react-native/react-native': true },
+      rules: {
+        // core/ is shared source, not a package, and its dependencies are the root's.
+        'import/no-relative-packages': 'off',
+        'import/no-extraneous-dependencies': 'off',
+      },
+    },
+    { files: ['**/*.web.js', 'client/public/**', 'e2e/**', 'bench/**'], env: { browser: true } },
+    { files: ['client/**/*.test.js', 'client/testing/**'], env: { jest: true } },
+    {
+      files: [...TESTS, 'scripts/**', 'bench/**', 'e2e/**', '*.config.js'],
+      rules: {
+        'import/no-extraneous-dependencies': 'off',
+        'import/no-relative-packages': 'off',
+        'no-console': 'off',
+      },
+    },
+  ],
+};

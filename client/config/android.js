@@ -1,0 +1,1 @@
+module.exports = { settings: { package: 'app.alarmdo.reminder' }, plugins: [] };

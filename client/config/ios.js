@@ -1,0 +1,1 @@
+module.exports = { settings: { bundleIdentifier: 'app.alarmdo.reminder' }, plugins: [] };
