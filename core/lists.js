@@ -1,0 +1,36 @@
+/** What the screens list, from to-dos that are aligned and in ring order. */
+import { byTitle } from './agenda.js';
+import { HISTORY_WINDOW } from './retention.js';
+import { startOfDayMs, toInstant } from './time.js';
+
+export function ringingBefore(active, endMs) {
+  const end = active.findIndex(({ fireMs }) => fireMs >= endMs);
+  return end === -1 ? active : active.slice(0, end);
+}
+
+export const upcoming = (active, now) => ringingBefore(active, now.tomorrowMs);
+
+export const isSnoozed = (todo, now) => todo.snoozedUntil !== null && todo.fireMs > now.ms;
+
+function newestFirst(a, b) {
+  if (a.completion.completedAt === b.completion.completedAt) return byTitle(a, b);
+  return a.completion.completedAt < b.completion.completedAt ? 1 : -1;
+}
+
+function completedBetween(repository, from, to) {
+  const rows = [];
+  repository.completions().forEach((completion) => {
+    if (completion.completedAt < from || completion.completedAt >= to || completion.undoneAt)
+      return;
+    // A completion can arrive from the cloud before its to-do does.
+    const todo = repository.get(completion.todoId);
+    if (todo) rows.push({ id: completion.id, title: todo.title, todo, completion });
+  });
+  return rows.sort(newestFirst);
+}
+
+export const completedToday = (repository, now) =>
+  completedBetween(repository, toInstant(startOfDayMs(now.date)), toInstant(now.tomorrowMs));
+
+export const history = (repository, now) =>
+  completedBetween(repository, toInstant(now.ms - HISTORY_WINDOW), '9999');
