@@ -1,0 +1,57 @@
+import { after, describe } from 'node:test';
+import { skipWithoutEngine } from '../kotlin.js';
+import { startJvm } from './jvm.js';
+import { createPhone } from './phone.js';
+
+/** A suite with a JVM of its own. `body` gets a function that returns it. */
+export function describeEngine(name, body) {
+  describe(name, { skip: skipWithoutEngine() }, () => {
+    let jvm;
+    after(() => jvm?.close());
+    body(() => {
+      jvm ??= startJvm();
+      return jvm;
+    });
+  });
+}
+
+/** Milliseconds for a UTC time on Monday 5 May 2031, or on the date given. */
+export const utc = (time, date = '2031-05-05') => Date.parse(`${date}T${time}Z`);
+
+export const oneOff = (todoId, time, fields) => ({
+  todoId,
+  title: todoId,
+  soundId: 'gong',
+  occurrenceAt: `2031-05-05T${time}`,
+  snoozedUntil: null,
+  repeat: null,
+  ...fields,
+});
+
+export const daily = (todoId, time, repeat) =>
+  oneOff(todoId, time, {
+    repeat: {
+      timeOfDay: time,
+      weekdays: [1, 2, 3, 4, 5, 6, 7],
+      startDate: '2031-05-05',
+      skipDate: null,
+      completed: [],
+      ...repeat,
+    },
+  });
+
+export const planOf = (...alarms) => ({ morningTime: null, alarms });
+
+/** A phone at 07:00 UTC that holds these alarms. */
+export async function phoneWith(jvm, ...alarms) {
+  const phone = createPhone(jvm, { now: utc('07:00'), zone: 'UTC' });
+  await phone.bridge.setPlan(planOf(...alarms), null);
+  return phone;
+}
+
+/** The same phone at 08:00. */
+export async function ringingPhone(jvm, ...alarms) {
+  const phone = await phoneWith(jvm, ...alarms);
+  await phone.waitUntil(utc('08:00'));
+  return phone;
+}
