@@ -49,9 +49,15 @@ export function pixel() {
 
 /** One long wail, then four yelps. */
 export function siren() {
-  const pitch = (time) =>
-    glide(680, 1480, Math.abs(time < 2 ? wave(0.25, time) : wave(1 / 0.6, time - 2)) ** 1.5);
-  return loop(3.2, [[0, tone({ pitch, seconds: 3.2, partials: harmonics([1, 0.35, 0.3, 0.1]) })]]);
+  const height = (time) => Math.abs(time < 2 ? wave(1 / 4, time) : wave(1 / 0.6, time - 2));
+  const wail = tone({
+    pitch: (time) => glide(680, 1480, height(time) ** 1.5),
+    seconds: 3.3,
+    partials: harmonics([1, 0.35, 0.3, 0.1]),
+    attack: 0.12,
+    release: 0.15,
+  });
+  return loop(3.3, [[0, wail]]);
 }
 
 /** A ping that hangs in the water, and its slightly flat return. */

@@ -43,7 +43,7 @@ export function bellTower() {
     levels: [0.14, 0.5, 0.55, 0.15, 1, 0.3, 0.5, 0.3, 0.15],
     rings: [0.9, 0.6, 0.5, 0.3, 0.45, 0.6, 0.25, 0.15, 0.08],
   });
-  return loop(4.8, play('D#5 C5 C#5 G#4 A#4 D#5 G#4 .', 0.6, bell));
+  return loop(5.04, play('D#5 C5 C#5 G#4 A#4 G#4 .', 0.72, bell));
 }
 
 /** Glassy runs that tumble down, each from a lower ledge. */
@@ -73,10 +73,10 @@ export function drums() {
       [[1, 1, ring], [1.59, 0.4, ring / 2], [2.14, 0.3, ring / 3], ...extra]
     );
   const kit = {
-    low: skin(420, 0.11, rattle(20, 0.08, 0.012)),
-    mid: skin(545, 0.09, rattle(20, 0.08, 0.012)),
-    top: skin(720, 0.07, rattle(20, 0.08, 0.012)),
-    snare: skin(470, 0.05, rattle(120, 0.11, 0.06)),
+    low: skin(600, 0.11, rattle(20, 0.08, 0.012)),
+    mid: skin(780, 0.09, rattle(20, 0.08, 0.012)),
+    top: skin(1020, 0.07, rattle(20, 0.08, 0.012)),
+    snare: skin(560, 0.04, rattle(120, 0.13, 0.06)),
   };
   const beat = `low . low mid snare . top mid low . mid low snare . snare .
                 low . low mid snare . top top snare snare top top mid mid low .`;
