@@ -139,6 +139,17 @@ describeEngine('the plan and the journal', (jvm) => {
     );
   });
 
+  it('rings within 30 seconds, wherever the process that the alarm woke is killed', async () => {
+    await killAtEachStep(
+      () => phoneWith(jvm(), call),
+      (phone) => phone.waitUntil(utc('08:00')),
+      async (phone, step) => {
+        await phone.waitUntil(utc('08:00:30'));
+        assert.equal(phone.device.playing, 'gong', `step ${step}`);
+      }
+    );
+  });
+
   it('arms for the plan that is on disk, wherever a new plan is killed', async () => {
     for (const [before, after] of [
       ['08:00', '09:00'],
@@ -190,7 +201,7 @@ describeEngine('the plan and the journal', (jvm) => {
 
   it('rings an occurrence that came round again because the clock went back', async () => {
     const phone = await phoneWith(jvm(), { ...pills, occurrenceAt: '2031-05-09T08:00' });
-    // Today's occurrence is completed in nobody's eyes, and the phone is off when it passes.
+    // The phone is off when today's occurrence passes.
     await phone.reboot(2 * 3_600_000);
     assert.equal(phone.device.display.occurrenceAt, '2031-05-05T08:00');
   });

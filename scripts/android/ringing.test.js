@@ -34,7 +34,8 @@ describeEngine('a ring', (jvm) => {
     await phone.tap(call, 'stop');
     assert.equal(phone.seen.effects[0], 'stopSound');
     assert.deepEqual(outputOf(phone), QUIET);
-    assert.deepEqual([phone.device.display, phone.device.armedAt], [null, null]);
+    const { display, armedAt, spareAt } = phone.device;
+    assert.deepEqual([display, armedAt, spareAt], [null, null, null]);
   });
 
   it('comes back after a kill, a lost service and a reboot', async () => {
@@ -70,7 +71,7 @@ describeEngine('a ring', (jvm) => {
     await phone.bridge.setPlan(planOf(call, oneOff('later', '12:00')), null);
     assert.deepEqual(phone.seen.effects, ['write', 'written']);
     await phone.waitUntil(utc('08:00:30'));
-    assert.deepEqual(phone.seen.effects, ['arm', 'show', 'vibrate']);
+    assert.deepEqual(phone.seen.effects, ['arm', 'arm', 'show', 'vibrate']);
   });
 
   it('sounds without the service when that is refused, and keeps asking', async () => {

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { buildEngine } from '../kotlin.js';
 
-/** Starts the real engine in a JVM. It serves one phone at a time. */
+/** Starts the real engine in a JVM. Each phone has a file, and an engine, of its own. */
 export function startJvm() {
   const args = ['-XX:+UseSerialGC', '-cp', buildEngine(), 'app.alarmdo.bridge.engine.DriverKt'];
   const child = spawn('java', args, { stdio: ['pipe', 'pipe', 'inherit'] });

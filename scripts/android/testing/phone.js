@@ -15,6 +15,7 @@ export function createPhone(jvm, { now, zone }) {
     uptime: 0,
     file: jvm.newFile(),
     armedAt: null,
+    spareAt: null,
     volume: 4,
     inCall: false,
     doNotDisturb: false,
@@ -23,7 +24,7 @@ export function createPhone(jvm, { now, zone }) {
     diskFull: false,
     brokenSounds: [],
     lostPlanShown: false,
-    /** The next call dies before its effect with this index. */
+    /** The next call dies before its effect with this index or name. */
     killAt: null,
   };
   const seen = { effects: [], done: [], log: [] };
@@ -81,14 +82,18 @@ export function createPhone(jvm, { now, zone }) {
   }
 
   /**
-   * Lets time pass. Only the armed alarm wakes the engine. Once the phone is ringing, its
+   * Lets time pass. Only an armed alarm wakes the engine. Once the phone is ringing, its
    * watchdog alarms are taken as one, at the end.
    */
   async function waitUntil(time) {
-    for (let wakes = 0; device.armedAt && Date.parse(device.armedAt) <= time; wakes += 1) {
+    for (let wakes = 0; ; wakes += 1) {
+      const [alarm] = ['armedAt', 'spareAt']
+        .filter((name) => Date.parse(device[name]) <= time)
+        .sort((a, b) => Date.parse(device[a]) - Date.parse(device[b]));
+      if (!alarm) break;
       if (wakes > MAX_WAKES) throw new Error('The engine keeps arming an alarm that has passed');
-      moveTo(device.display ? time : Date.parse(device.armedAt));
-      device.armedAt = null;
+      moveTo(device.display ? time : Date.parse(device[alarm]));
+      device[alarm] = null;
       await call('wake');
     }
     moveTo(time);
@@ -111,7 +116,12 @@ export function createPhone(jvm, { now, zone }) {
     /** Restarts the phone, which is off for this many milliseconds. */
     async reboot(downtime = 0) {
       kill();
-      Object.assign(device, { armedAt: null, uptime: 0, now: device.now + downtime });
+      Object.assign(device, {
+        armedAt: null,
+        spareAt: null,
+        uptime: 0,
+        now: device.now + downtime,
+      });
       await call('wake');
     },
 
