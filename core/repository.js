@@ -36,7 +36,7 @@ export function createRepository(storage) {
   const completionsByTodo = new Map();
   const unsent = new Set();
   const asideKeys = new Set();
-  const listeners = [];
+  const listeners = new Set();
   let device = DEVICE_DEFAULTS;
 
   function remember(record, isUnsent) {
@@ -72,6 +72,16 @@ export function createRepository(storage) {
     const moved = entries.map(([key, text]) => [ASIDE_PREFIX + key, text]);
     moved.forEach(([key]) => asideKeys.add(key));
     await write(() => storage.multiSet(moved));
+  }
+
+  async function save(changed, isUnsent) {
+    if (changed.length === 0) return;
+    const entries = changed.map((record) => [
+      RECORD_PREFIX + record.id,
+      encode({ unsent: isUnsent, record }),
+    ]);
+    await write(() => storage.multiSet(entries));
+    changed.forEach((record) => remember(record, isUnsent));
   }
 
   function read(key, text) {
@@ -115,18 +125,18 @@ export function createRepository(storage) {
     device: () => device,
     /** The ids of records changed here that the cloud has not heard of. */
     unsentIds: () => [...unsent],
-    /** The listener hears each record that is written or removed. */
-    onChange: (listener) => listeners.push(listener),
+    isUnsent: (id) => unsent.has(id),
+    /** Puts stored records in the upload queue, or takes them out. Listeners hear nothing. */
+    setUnsent: save,
+    /** The listener hears each record that is written or removed. Returns a way to stop it. */
+    onChange(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
 
     /** Several records are not written atomically, so any subset of them must make sense. */
     async put(changed, { isUnsent = true } = {}) {
-      if (changed.length === 0) return;
-      const entries = changed.map((record) => [
-        RECORD_PREFIX + record.id,
-        encode({ unsent: isUnsent, record }),
-      ]);
-      await write(() => storage.multiSet(entries));
-      changed.forEach((record) => remember(record, isUnsent));
+      await save(changed, isUnsent);
       changed.forEach((record) => listeners.forEach((listener) => listener(record)));
     },
 
