@@ -29,6 +29,7 @@ module.exports = {
     'no-await-in-loop': 'off',
     'no-restricted-syntax': ['error', 'ForInStatement', 'LabeledStatement', 'WithStatement'],
     'react/jsx-filename-extension': ['error', { extensions: ['.js'] }],
+    'react/jsx-no-bind': ['error', { allowArrowFunctions: true, allowFunctions: true }],
     // React 19 has no defaultProps on function components.
     'react/require-default-props': ['error', { functions: 'defaultArguments' }],
     'react-native/no-color-literals': 'error',

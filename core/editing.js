@@ -42,7 +42,7 @@ function startConfirmed(schedule, completions, now, ringNow) {
   if (!ringNow) throw new Refusal('past', 'Ring now?');
   // A completed time never rings, so take this minute, or the last one that is not completed.
   let { dueAt } = schedule;
-  for (let {ms} = now; isCompleted(completions, dueAt); ms -= MINUTE) dueAt = toWall(ms);
+  for (let { ms } = now; isCompleted(completions, dueAt); ms -= MINUTE) dueAt = toWall(ms);
   return start({ ...schedule, dueAt }, now);
 }
 

@@ -1,7 +1,7 @@
 /** What the screens list, from to-dos that are aligned and in ring order. */
 import { byTitle } from './agenda.js';
 import { HISTORY_WINDOW } from './retention.js';
-import { startOfDayMs, toInstant } from './time.js';
+import { calendarDay, dateAtMs, startOfDayMs, toInstant } from './time.js';
 
 export function ringingBefore(active, endMs) {
   const end = active.findIndex(({ fireMs }) => fireMs >= endMs);
@@ -12,7 +12,7 @@ export const upcoming = (active, now) => ringingBefore(active, now.tomorrowMs);
 
 export const isSnoozed = (todo, now) => todo.snoozedUntil !== null && todo.fireMs > now.ms;
 
-function newestFirst(a, b) {
+export function newestFirst(a, b) {
   if (a.completion.completedAt === b.completion.completedAt) return byTitle(a, b);
   return a.completion.completedAt < b.completion.completedAt ? 1 : -1;
 }
@@ -34,3 +34,21 @@ export const completedToday = (repository, now) =>
 
 export const history = (repository, now) =>
   completedBetween(repository, toInstant(now.ms - HISTORY_WINDOW), '9999');
+
+/** Splits a list that is in time order, either way round, into { key, dayMs, data } for each day. */
+export function groupByDay(items, msOf) {
+  const days = [];
+  let day;
+  let endMs;
+  items.forEach((item) => {
+    const ms = msOf(item);
+    if (!day || ms < day.dayMs || ms >= endMs) {
+      const date = dateAtMs(ms);
+      day = { key: date, dayMs: startOfDayMs(date), data: [] };
+      endMs = startOfDayMs(calendarDay(date).next);
+      days.push(day);
+    }
+    day.data.push(item);
+  });
+  return days;
+}

@@ -27,6 +27,8 @@ export async function openStore({ storage, clock, newId, alarm, notifier }) {
   let queue = Promise.resolve();
   let snapshot;
   let saveFailed = false;
+  /** Counts changes to the records, so that a screen can tell when a long list is still good. */
+  let revision = 0;
 
   function alignedNow() {
     const now = currentTime();
@@ -35,7 +37,11 @@ export async function openStore({ storage, clock, newId, alarm, notifier }) {
   }
 
   function publish() {
-    snapshot = { ...takeSnapshot({ repository, agenda, link }, alignedNow()), saveFailed };
+    snapshot = {
+      ...takeSnapshot({ repository, agenda, link }, alignedNow()),
+      saveFailed,
+      revision,
+    };
     listeners.forEach((listener) => listener(snapshot));
   }
 
@@ -203,6 +209,9 @@ export async function openStore({ storage, clock, newId, alarm, notifier }) {
   };
 
   await repository.load();
+  repository.onChange(() => {
+    revision += 1;
+  });
   withdrawStaleNotifications(repository, notifier);
   await store.refresh();
   return store;

@@ -44,10 +44,13 @@ export function calendarDay(date) {
 }
 
 export const startOfDayMs = (date) => toMs(wallAt(date, '00:00'));
+/** A moment that stands for a date, well clear of any clock change. */
+export const noonMs = (date) => toMs(wallAt(date, '12:00'));
+export const dateAtMs = (ms) => dateOf(toWall(ms));
 
 /** One reading of the clock, in the forms that rules need. */
 export function readNow(ms) {
-  const date = dateOf(toWall(ms));
+  const date = dateAtMs(ms);
   return { ms, date, instant: toInstant(ms), tomorrowMs: startOfDayMs(calendarDay(date).next) };
 }
 

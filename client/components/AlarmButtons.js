@@ -1,0 +1,80 @@
+import PropTypes from 'prop-types';
+import { useEffect, useRef } from 'react';
+import { View } from 'react-native';
+import { SNOOZES, STOP } from '../../core/answers';
+import { TEST_ALARM_ID } from '../../core/alarmLink';
+import { completionId } from '../../core/records';
+import { snoozeReturnMs } from '../../core/snoozeReturn';
+import { readNow } from '../../core/time';
+import { ringShape } from '../constants/shapes';
+import { useFormats } from '../contexts/FormatContext';
+import { useSay } from '../contexts/MessageContext';
+import { useRuntime, useSnapshot } from '../contexts/RuntimeContext';
+import { useStyles } from '../contexts/ThemeContext';
+import alarm from '../styles/alarm';
+import AppText from './AppText';
+import Button from './Button';
+
+/** A tap meant for the screen beneath, or the second of a double tap, lands within this time. */
+const DEAF_FOR = 500;
+
+/** The four answers to one ring. Give it a key, so that each ring starts deaf. */
+export default function AlarmButtons({ ring, nowMs }) {
+  const styles = useStyles(alarm);
+  const formats = useFormats();
+  const { store } = useRuntime();
+  const { say, fail } = useSay();
+  const snapshot = useSnapshot();
+  const listening = useRef(false);
+  const isTest = ring.todoId === TEST_ALARM_ID;
+  const returnMs = (choice, ms) => snoozeReturnMs(choice, ring, snapshot, readNow(ms));
+
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      listening.current = true;
+    }, DEAF_FOR);
+    return () => clearTimeout(timer);
+  }, []);
+
+  function confirmAnswer(choice, tappedMs) {
+    if (isTest) say('The test alarm works');
+    else if (choice === STOP) say('Marked as done', completionId(ring.todoId, ring.occurrenceAt));
+    else say(`Rings again ${formats.at(returnMs(choice, tappedMs), tappedMs)}`);
+  }
+
+  function answer(choice) {
+    if (!listening.current) return;
+    listening.current = false;
+    const tappedMs = Date.now();
+    store.answer(ring, choice).then(() => confirmAnswer(choice, tappedMs), fail);
+  }
+
+  return (
+    <>
+      <AppText kind="note" style={styles.snoozeHeading} maxFontSizeMultiplier={1.4}>
+        Snooze
+      </AppText>
+      <View style={styles.snoozes}>
+        {SNOOZES.map((choice) => (
+          <Button
+            key={choice}
+            kind="outlined"
+            label={choice}
+            caption={isTest ? 'Ends the test' : formats.when(returnMs(choice, nowMs), nowMs)}
+            style={styles.snooze}
+            onPress={() => answer(choice)}
+          />
+        ))}
+      </View>
+      <Button
+        label="Stop"
+        caption={isTest ? 'Ends the test' : 'Marks the to-do done'}
+        style={styles.stop}
+        labelStyle={styles.stopLabel}
+        onPress={() => answer(STOP)}
+      />
+    </>
+  );
+}
+
+AlarmButtons.propTypes = { ring: ringShape.isRequired, nowMs: PropTypes.number.isRequired };

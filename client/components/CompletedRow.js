@@ -1,0 +1,75 @@
+import PropTypes from 'prop-types';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { useStyles, useTheme } from '../contexts/ThemeContext';
+import useUndo from '../hooks/useUndo';
+import cards from '../styles/cards';
+import AppText from './AppText';
+import Icon from './Icon';
+import SwipeRow from './SwipeRow';
+
+function CompletedRow({ id, title, time, detail, canUndo, onLeaving, onGone, testID }) {
+  const styles = useStyles(cards);
+  const theme = useTheme();
+  const { undo } = useUndo();
+
+  const card = (actions) => (
+    <View
+      accessible
+      accessibilityActions={actions?.list}
+      onAccessibilityAction={actions?.perform}
+      style={[styles.card, styles.row]}
+    >
+      <View style={styles.words}>
+        <AppText kind="time" style={styles.muted}>
+          {time}
+        </AppText>
+        <AppText kind="name" numberOfLines={3}>
+          {title}
+        </AppText>
+        <AppText kind="note">{detail}</AppText>
+      </View>
+      <View style={styles.doneMark}>
+        <Icon name="check-circle" size={28} color={canUndo ? theme.accent : theme.outline} />
+      </View>
+    </View>
+  );
+
+  if (!canUndo) {
+    return (
+      <View style={styles.slot} testID={testID}>
+        {card()}
+      </View>
+    );
+  }
+
+  const act = () => {
+    onLeaving(id);
+    return undo(id);
+  };
+  return (
+    <SwipeRow
+      label="Undo"
+      icon="undo-variant"
+      onAction={act}
+      onGone={() => onGone(id)}
+      testID={testID}
+    >
+      {card}
+    </SwipeRow>
+  );
+}
+
+CompletedRow.propTypes = {
+  /** The completion's id. */
+  id: PropTypes.string.isRequired,
+  title: PropTypes.string.isRequired,
+  time: PropTypes.string.isRequired,
+  detail: PropTypes.string.isRequired,
+  canUndo: PropTypes.bool.isRequired,
+  onLeaving: PropTypes.func.isRequired,
+  onGone: PropTypes.func.isRequired,
+  testID: PropTypes.string.isRequired,
+};
+
+export default memo(CompletedRow);

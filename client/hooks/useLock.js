@@ -1,0 +1,47 @@
+import { useCallback, useEffect, useState } from 'react';
+import { useSay } from '../contexts/MessageContext';
+import { useRuntime, useSnapshot } from '../contexts/RuntimeContext';
+import hideFromAppSwitcher from '../services/appSwitcher';
+import { authenticate, onLeaveAndReturn } from '../services/authentication';
+
+/**
+ * The biometric lock's state: 'open'; 'away', locked while the app is in the background; 'due', to
+ * ask the owner; 'asked', so as not to ask again unbidden; or 'impossible', with no way to ask.
+ */
+export default function useLock({ ringing }) {
+  const { store } = useRuntime();
+  const { fail } = useSay();
+  const enabled = useSnapshot(({ device }) => device.lockEnabled);
+  const [state, setState] = useState(enabled ? 'due' : 'open');
+
+  const ask = useCallback(async () => {
+    setState('asked');
+    const outcome = await authenticate();
+    if (outcome === 'passed') setState('open');
+    if (outcome === 'impossible') setState('impossible');
+  }, []);
+
+  const turnOff = useCallback(() => {
+    setState('open');
+    store.setDevice('lockEnabled', false).catch(fail);
+  }, [store, fail]);
+
+  useEffect(() => {
+    if (!enabled) return undefined;
+    const stops = [
+      hideFromAppSwitcher(),
+      onLeaveAndReturn(
+        () => setState('away'),
+        () => setState((current) => (current === 'away' ? 'due' : current))
+      ),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [enabled]);
+
+  // The prompt would cover the alarm's buttons, so it waits for the answer.
+  useEffect(() => {
+    if (state === 'due' && !ringing) ask();
+  }, [state, ringing, ask]);
+
+  return { locked: state !== 'open', impossible: state === 'impossible', ask, turnOff };
+}

@@ -1,0 +1,35 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html {
+        color-scheme: light dark;
+        background: light-dark(#ffffff, #333333);
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+        max-width: 600px;
+        margin: 0 auto;
+      }
+    </style>
+    <script>
+      // The chosen theme's ground, before the app has loaded.
+      document.documentElement.style.colorScheme = localStorage.getItem('colorScheme');
+    </script>
+  </head>
+  <body>
+    <noscript>Alarm Do Reminder needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useMemo } from 'react';
+import { groupByDay, isSnoozed } from '../../core/lists';
+import AllRow from '../components/AllRow';
+import Button from '../components/Button';
+import CardList from '../components/CardList';
+import Notice from '../components/Notice';
+import Screen from '../components/Screen';
+import ScreenTitle from '../components/ScreenTitle';
+import Toolbar from '../components/Toolbar';
+import { useSnapshot } from '../contexts/RuntimeContext';
+import useAddTodo from '../hooks/useAddTodo';
+import useDeleteTodo from '../hooks/useDeleteTodo';
+
+export default function All() {
+  const navigation = useNavigation();
+  const { now, active } = useSnapshot();
+  const add = useAddTodo();
+  const remove = useDeleteTodo();
+  const open = useCallback((todoId) => navigation.navigate('Editor', { todoId }), [navigation]);
+  const days = useMemo(() => groupByDay(active, ({ fireMs }) => fireMs), [active]);
+
+  return (
+    <Screen inTabs header={<Toolbar />} footer={<Button label="Add" icon="plus" onPress={add} />}>
+      <CardList
+        sections={days}
+        renderItem={({ item }) => (
+          <AllRow todo={item} snoozed={isSnoozed(item, now)} onOpen={open} onDelete={remove} />
+        )}
+        header={<ScreenTitle title="All" />}
+        empty={
+          <Notice
+            icon="format-list-bulleted"
+            title="No active to-dos"
+            text="Everything that is going to ring is listed here."
+          />
+        }
+      />
+    </Screen>
+  );
+}

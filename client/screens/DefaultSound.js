@@ -1,0 +1,56 @@
+import { ScrollView, View } from 'react-native';
+import { playableSound, SOUND_CHOICES, soundName } from '../../core/sounds';
+import AppText from '../components/AppText';
+import BackBar from '../components/BackBar';
+import Choice from '../components/Choice';
+import Icon from '../components/Icon';
+import PreviewButton from '../components/PreviewButton';
+import Screen from '../components/Screen';
+import ScreenTitle from '../components/ScreenTitle';
+import { useSay } from '../contexts/MessageContext';
+import { useRuntime, useSnapshot } from '../contexts/RuntimeContext';
+import { useStyles, useTheme } from '../contexts/ThemeContext';
+import usePreview from '../hooks/usePreview';
+import form from '../styles/form';
+
+export default function DefaultSound() {
+  const styles = useStyles(form);
+  const theme = useTheme();
+  const { store } = useRuntime();
+  const { fail } = useSay();
+  const preview = usePreview();
+  const chosen = useSnapshot(({ settings }) => playableSound(settings.defaultSoundId));
+
+  return (
+    <Screen header={<BackBar />}>
+      <ScrollView>
+        <ScreenTitle title="Sound" subtitle="The default for new to-dos" />
+        <View role="radiogroup" aria-label="Default sound">
+          {SOUND_CHOICES.map((soundId) => (
+            <View key={soundId} style={[styles.row, styles.controls]}>
+              <Choice
+                type="radio"
+                label={soundName(soundId)}
+                checked={soundId === chosen}
+                onPress={() => store.changeSettings({ defaultSoundId: soundId }).catch(fail)}
+                style={styles.option}
+              >
+                {soundId === chosen ? (
+                  <Icon name="check-circle" color={theme.accent} />
+                ) : (
+                  <Icon name="checkbox-blank-circle-outline" color={theme.outline} />
+                )}
+                <AppText kind="label">{soundName(soundId)}</AppText>
+              </Choice>
+              <PreviewButton
+                soundId={soundId}
+                playing={preview.playing === soundId}
+                onToggle={preview.toggle}
+              />
+            </View>
+          ))}
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}

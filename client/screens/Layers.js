@@ -1,0 +1,42 @@
+import { useEffect } from 'react';
+import AboveSheets from '../components/AboveSheets';
+import ConfirmDialog from '../components/ConfirmDialog';
+import Covered from '../components/Covered';
+import CrashGuard from '../components/CrashGuard';
+import { useQuestion } from '../contexts/ConfirmContext';
+import { InterruptionProvider } from '../contexts/InterruptionContext';
+import { useSnapshot } from '../contexts/RuntimeContext';
+import useLock from '../hooks/useLock';
+import useUndo from '../hooks/useUndo';
+import { onUndoRequest } from '../services/notifier';
+import Alarm from './Alarm';
+import Lock from './Lock';
+import Navigation from './Navigation';
+
+/** From the bottom up: the screens, a dialog, the lock, the alarm. */
+export default function Layers() {
+  const ringing = useSnapshot((snapshot) => snapshot.ringing.length > 0);
+  const question = useQuestion();
+  const lock = useLock({ ringing });
+  const covered = ringing || lock.locked || question !== null;
+
+  const { undoRequest } = useUndo();
+  useEffect(() => onUndoRequest(undoRequest), [undoRequest]);
+
+  return (
+    <InterruptionProvider covered={covered}>
+      <Covered covered={covered}>
+        <CrashGuard>
+          <Navigation />
+        </CrashGuard>
+      </Covered>
+      {covered && (
+        <AboveSheets>
+          {question && <ConfirmDialog question={question} covered={ringing || lock.locked} />}
+          {lock.locked && <Lock lock={lock} covered={ringing} />}
+          {ringing && <Alarm />}
+        </AboveSheets>
+      )}
+    </InterruptionProvider>
+  );
+}

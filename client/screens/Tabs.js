@@ -1,0 +1,32 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import Icon from '../components/Icon';
+import { useTheme } from '../contexts/ThemeContext';
+import All from './All';
+import Settings from './Settings';
+import Today from './Today';
+
+const Tab = createBottomTabNavigator();
+
+const TABS = [
+  ['Today', Today, 'calendar-today'],
+  ['All', All, 'format-list-bulleted'],
+  ['Settings', Settings, 'cog'],
+].map(([name, component, icon]) => ({
+  name,
+  component,
+  options: {
+    tabBarAccessibilityLabel: name,
+    tabBarIcon: ({ color }) => <Icon name={icon} color={color} />,
+  },
+}));
+
+export default function Tabs() {
+  const theme = useTheme();
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false, tabBarInactiveTintColor: theme.mutedText }}>
+      {TABS.map(({ name, component, options }) => (
+        <Tab.Screen key={name} name={name} component={component} options={options} />
+      ))}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,45 @@
+/** The alarm contract in a browser, where only the open tab can ring. */
+import { randomUUID } from 'expo-crypto';
+import { createJournalAlarm } from '../../core/journalAlarm';
+import { decode, encode } from '../../core/storedFormat';
+
+const JOURNAL_KEY = 'journal';
+
+const journal = {
+  read: () => decode(localStorage.getItem(JOURNAL_KEY))?.events ?? [],
+  write: (events) => localStorage.setItem(JOURNAL_KEY, encode({ events })),
+};
+
+const soundBlocked = () => !navigator.userActivation.hasBeenActive;
+
+export default function connectAlarm() {
+  const alarm = createJournalAlarm({ journal, clock: () => Date.now(), newId: randomUUID });
+  return {
+    ...alarm,
+    graceMs: 0,
+    ringsOnlyWhileOpen: true,
+    async getStatus() {
+      const status = await alarm.getStatus();
+      return soundBlocked()
+        ? { ...status, problems: [...status.problems, 'soundBlocked'] }
+        : status;
+    },
+    // A page has no alarm permission and no system settings. The click itself allows sound.
+    requestPermission: async () => {},
+    openSettings: async () => {},
+    onChange(listener) {
+      const listening = new AbortController();
+      const notice = () => {
+        if (soundBlocked()) return;
+        listening.abort();
+        listener();
+      };
+      if (soundBlocked()) {
+        ['pointerup', 'keyup'].forEach((type) =>
+          window.addEventListener(type, notice, { capture: true, signal: listening.signal })
+        );
+      }
+      return () => listening.abort();
+    },
+  };
+}

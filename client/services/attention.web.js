@@ -1,0 +1,25 @@
+/** For a ring: names it in the tab, keeps the display awake and keeps Back from leaving the page. */
+export default function holdAttention(title) {
+  const listening = new AbortController();
+  const usualTitle = document.title;
+  document.title = `⏰ ${title}`;
+
+  // A hidden tab is refused the wake lock and loses one that it had, so ask on each return.
+  let wakeLock;
+  const stayAwake = () => {
+    wakeLock = navigator.wakeLock?.request('screen').catch(() => null);
+  };
+  const stayOnPage = () => {
+    if (!window.history.state?.ringing) window.history.pushState({ ringing: true }, '');
+  };
+  stayAwake();
+  stayOnPage();
+  document.addEventListener('visibilitychange', stayAwake, { signal: listening.signal });
+  window.addEventListener('popstate', stayOnPage, { signal: listening.signal });
+
+  return () => {
+    listening.abort();
+    document.title = usualTitle;
+    wakeLock?.then((held) => held?.release());
+  };
+}

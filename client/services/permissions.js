@@ -1,0 +1,20 @@
+import { requestNotificationPermission } from './notifier';
+
+/** The system asks only once for these, so the settings page comes second. */
+const PROMPTS = {
+  alarms: (alarm) => alarm.requestPermission(),
+  notifications: requestNotificationPermission,
+};
+
+export async function requestPermissions({ alarm, store }) {
+  await PROMPTS.notifications();
+  await PROMPTS.alarms(alarm);
+  await store.refresh();
+}
+
+/** Leads the owner to the fix for one of the alarm's problems. */
+export async function fixProblem({ alarm, store }, problem) {
+  await PROMPTS[problem]?.(alarm);
+  await store.refresh();
+  if (store.getSnapshot().alarm.problems.includes(problem)) await alarm.openSettings(problem);
+}

@@ -1,0 +1,45 @@
+import { AppState } from 'react-native';
+import { VIBRATE_ONLY } from '../../core/sounds';
+import startSound from './sound';
+
+/** If any waiting ring has a sound, a sound plays. */
+function soundFor({ ringing, alarm }) {
+  if (ringing.length === 0 || alarm.sounding) return null;
+  return ringing.find(({ soundId }) => soundId !== VIBRATE_ONLY)?.soundId ?? VIBRATE_ONLY;
+}
+
+/**
+ * Rings from the open app whenever a ring is due and the system is not making the sound. It
+ * listens to the store itself, so that silence waits for no screen to draw.
+ */
+export default function startRinger(store, graceMs) {
+  let current = null;
+  let stop = () => {};
+
+  function follow(snapshot) {
+    const soundId = soundFor(snapshot);
+    if (soundId === current) return;
+    stop();
+    current = soundId;
+    const start = () => {
+      stop = startSound(soundId, { vibrate: true });
+    };
+    if (soundId === null) stop = () => {};
+    else if (graceMs === 0) start();
+    else {
+      const grace = setTimeout(() => {
+        // An answer on the lock screen can wake a phone's JavaScript with the app out of sight.
+        if (AppState.currentState === 'background') current = null;
+        else start();
+      }, graceMs);
+      stop = () => clearTimeout(grace);
+    }
+  }
+
+  follow(store.getSnapshot());
+  const unsubscribe = store.subscribe(follow);
+  return () => {
+    unsubscribe();
+    stop();
+  };
+}

@@ -1,0 +1,44 @@
+/** Puts the store together with this device's services. */
+import { randomUUID } from 'expo-crypto';
+import { openStore } from '../../core/store';
+import { createSync } from '../../core/sync/engine';
+import connectAlarm from './alarm';
+import cloud from './cloud';
+import { notifier, prepareNotifications } from './notifier';
+import { startQueries } from './queries';
+import startRinger from './ringer';
+import keepSoundsReady from './soundCache';
+import storage from './storage';
+import becomeOnlyCopy from './tabLock';
+import startTicker from './ticker';
+
+const clock = () => Date.now();
+
+/** Rejects if storage cannot be read. The system then goes on ringing from its last plan. */
+export default async function startRuntime({ onWaiting }) {
+  const release = await becomeOnlyCopy(onWaiting);
+  try {
+    const alarm = connectAlarm();
+    const store = await openStore({ storage, clock, newId: randomUUID, alarm, notifier });
+    const sync = createSync({ store, cloud, clock });
+    // The ringer listens first, so that sound starts and stops ahead of any drawing.
+    const stopRinger = startRinger(store, alarm.graceMs);
+    const queries = startQueries(store, sync);
+    const stops = [
+      stopRinger,
+      queries.stop,
+      startTicker(store),
+      keepSoundsReady(store),
+      alarm.onChange(() => store.refresh()),
+      sync.stop,
+      release,
+    ];
+    // Without it "Marked as done" lacks its button, and undo is still in the app.
+    prepareNotifications().catch(() => {});
+    const stop = () => stops.forEach((each) => each());
+    return { store, alarm, sync, queryClient: queries.client, stop };
+  } catch (error) {
+    release();
+    throw error;
+  }
+}

@@ -1,0 +1,76 @@
+import { StyleSheet } from 'react-native';
+import { BUTTON_RADIUS, GUTTER, TOUCH_TARGET } from '../constants/layout';
+
+export const fieldStyle = (theme) => ({
+  backgroundColor: theme.bar,
+  borderRadius: BUTTON_RADIUS,
+  borderWidth: 0,
+  color: theme.text,
+  fontFamily: 'System',
+  fontSize: 18,
+  minHeight: TOUCH_TARGET,
+  paddingHorizontal: 10,
+});
+
+export default (theme) =>
+  StyleSheet.create({
+    row: {
+      borderBottomColor: theme.line,
+      borderBottomWidth: 1,
+      gap: 8,
+      paddingHorizontal: GUTTER,
+      paddingVertical: 10,
+    },
+    line: {
+      alignItems: 'center',
+      columnGap: 16,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      justifyContent: 'space-between',
+      minHeight: TOUCH_TARGET,
+      rowGap: 6,
+    },
+    controls: { alignItems: 'center', flexDirection: 'row', gap: 6 },
+    field: fieldStyle(theme),
+    title: { flexBasis: 160, flexGrow: 1, minWidth: 0 },
+    repeat: { flexBasis: 220, flexGrow: 1 },
+    dateButton: { justifyContent: 'center' },
+    segments: {
+      backgroundColor: theme.line,
+      borderRadius: BUTTON_RADIUS,
+      flexDirection: 'row',
+      gap: 1,
+      padding: 1,
+    },
+    segment: { alignItems: 'center', flex: 1, justifyContent: 'center', minHeight: TOUCH_TARGET },
+    segmentOff: { backgroundColor: theme.bar },
+    segmentFirst: { borderBottomLeftRadius: BUTTON_RADIUS, borderTopLeftRadius: BUTTON_RADIUS },
+    segmentLast: { borderBottomRightRadius: BUTTON_RADIUS, borderTopRightRadius: BUTTON_RADIUS },
+    // Wider than the row, so that seven targets of 44 points fit a 320-point screen.
+    chips: { flexDirection: 'row', marginHorizontal: -14 },
+    chipTarget: {
+      alignItems: 'center',
+      flex: 1,
+      justifyContent: 'center',
+      minHeight: TOUCH_TARGET,
+    },
+    chip: {
+      alignItems: 'center',
+      borderColor: theme.outline,
+      borderRadius: 20,
+      borderWidth: 1,
+      height: 40,
+      justifyContent: 'center',
+      width: 40,
+    },
+    on: { backgroundColor: theme.accent, borderColor: theme.accent },
+    onText: { color: theme.onAccent, fontWeight: 'bold' },
+    pressed: { opacity: 0.6 },
+    option: {
+      alignItems: 'center',
+      flex: 1,
+      flexDirection: 'row',
+      gap: 12,
+      minHeight: TOUCH_TARGET,
+    },
+  });

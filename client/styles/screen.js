@@ -1,0 +1,54 @@
+import { StyleSheet } from 'react-native';
+import { CARD_RADIUS, GUTTER, TOUCH_TARGET } from '../constants/layout';
+
+export default (theme) =>
+  StyleSheet.create({
+    screen: { backgroundColor: theme.background, flex: 1 },
+    fill: { flex: 1 },
+    grow: { flexGrow: 1 },
+    toolbar: { alignItems: 'flex-start', minHeight: TOUCH_TARGET, paddingHorizontal: 10 },
+    titleBlock: { paddingBottom: 8, paddingHorizontal: GUTTER },
+    padded: { gap: 16, padding: GUTTER },
+    footer: { gap: 6, paddingBottom: 12, paddingHorizontal: GUTTER, paddingTop: 8 },
+    centred: {
+      alignItems: 'center',
+      flexGrow: 1,
+      gap: 16,
+      justifyContent: 'center',
+      padding: GUTTER,
+    },
+    centredText: { textAlign: 'center' },
+    wide: { alignSelf: 'stretch', gap: 8 },
+    emblem: { backgroundColor: theme.accentWash, borderRadius: 60, padding: 24 },
+    sheetBar: {
+      alignItems: 'center',
+      backgroundColor: theme.bar,
+      flexDirection: 'row',
+      paddingHorizontal: 6,
+      paddingVertical: 6,
+    },
+    sheetSide: { flex: 1, flexDirection: 'row', minWidth: 84 },
+    sheetEnd: { justifyContent: 'flex-end' },
+    sheetTitle: { flexShrink: 1, textAlign: 'center' },
+    barPlace: { bottom: 8, left: 12, pointerEvents: 'box-none', position: 'absolute', right: 12 },
+    bar: {
+      alignItems: 'center',
+      backgroundColor: theme.toast,
+      borderRadius: CARD_RADIUS,
+      boxShadow: `0 2px 8px ${theme.shadow}`,
+      flexDirection: 'row',
+      minHeight: 52,
+      paddingLeft: 16,
+      paddingRight: 6,
+    },
+    barFailed: { backgroundColor: theme.danger },
+    barText: { color: theme.onToast, flex: 1, paddingRight: 10, paddingVertical: 12 },
+    barFailedText: { color: theme.onDanger },
+    scrim: { backgroundColor: theme.scrim, justifyContent: 'center', padding: GUTTER },
+    layer: { bottom: 0, left: 0, outlineWidth: 0, position: 'absolute', right: 0, top: 0 },
+    dialog: {
+      backgroundColor: theme.card,
+      borderRadius: CARD_RADIUS,
+      flexGrow: 0,
+    },
+  });
