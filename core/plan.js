@@ -4,6 +4,9 @@ import { repeats, uncompletedAfter } from './schedule.js';
 import { playableSound } from './sounds.js';
 import { dateOf, toMs } from './time.js';
 
+/** Half of an emoji is not valid in JSON text, and would make a phone refuse the whole plan. */
+const HALF_CHARACTER = /[\ud800-\udfff]/gu;
+
 function repeatOf(todo, completions) {
   const completed = [];
   // All that History still holds, since the clock may go back any distance.
@@ -17,19 +20,26 @@ function repeatOf(todo, completions) {
   };
 }
 
-export function buildPlan(active, completionsOf, settings) {
+function alarmOf(aligned, completions, settings) {
+  const todo = aligned.record;
+  // The system side moves a repeat on by itself. If the plan did, a clock that ran ahead and was
+  // put right would cost the unanswered occurrence and its snooze.
+  const movedOn = repeats(todo) && todo.occurrenceAt < aligned.occurrenceAt;
+  const { occurrenceAt, snoozedUntil } = movedOn ? todo : aligned;
   return {
-    morningTime: settings.morningTime,
-    alarms: active.map(({ record: todo, occurrenceAt, snoozedUntil }) => ({
-      todoId: todo.id,
-      title: todo.title,
-      soundId: playableSound(todo.soundId, settings.defaultSoundId),
-      occurrenceAt,
-      snoozedUntil,
-      repeat: repeats(todo) ? repeatOf(todo, completionsOf(todo.id)) : null,
-    })),
+    todoId: todo.id,
+    title: todo.title.replace(HALF_CHARACTER, '\ufffd'),
+    soundId: playableSound(todo.soundId, settings.defaultSoundId),
+    occurrenceAt,
+    snoozedUntil,
+    repeat: repeats(todo) ? repeatOf(todo, completions) : null,
   };
 }
+
+export const buildPlan = (active, completionsOf, settings) => ({
+  morningTime: settings.morningTime,
+  alarms: active.map((aligned) => alarmOf(aligned, completionsOf(aligned.id), settings)),
+});
 
 /** The soonest `count` rings of aligned to-dos that are in ring order. A due ring counts. */
 export function soonestRings(active, completionsOf, count) {
