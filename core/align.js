@@ -10,7 +10,7 @@ import {
   scheduledBefore,
   skipCompleted,
 } from './schedule.js';
-import { MINUTE, toInstant, toMs } from './time.js';
+import { dateOf, MINUTE, toInstant, toMs } from './time.js';
 
 /** A one-off whose time has passed rings this long after its undo. */
 export const UNDO_DELAY = MINUTE;
@@ -53,7 +53,9 @@ function alignOneOff(todo, completions) {
 
 /** Whether an early tick of this occurrence was undone before its time, and since the last edit. */
 function wasGivenBack(todo, completion) {
-  return Boolean(completion?.undoneAt >= todo.editedAt && undoneEarly(completion));
+  if (!(completion?.undoneAt >= todo.editedAt && undoneEarly(completion))) return false;
+  // A later occurrence has replaced it, even though Tomorrow then took that one off the schedule.
+  return !(todo.skipDate > dateOf(completion.occurrenceAt));
 }
 
 function alignRepeat(todo, completions, now, reopenedAt) {
