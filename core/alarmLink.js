@@ -47,7 +47,12 @@ export function createAlarmLink({ alarm, repository, agenda, currentTime }) {
     fresh.forEach((event) => unsaved.set(event.todoId, event));
     for (const event of fresh) await apply(event);
     newestEventId = journal.at(-1)?.id ?? null;
-    if (fresh.length > 0) await repository.setDevice('lastEventId', newestEventId);
+    if (fresh.length > 0) {
+      // An answer may close a reopened occurrence, which must not open again after a kill.
+      agenda.update(currentTime());
+      await agenda.saveReopened();
+      await repository.setDevice('lastEventId', newestEventId);
+    }
     fresh.forEach((event) => unsaved.get(event.todoId) === event && unsaved.delete(event.todoId));
 
     // In-app answers that the system side did not journal, because it failed or had no such alarm.
