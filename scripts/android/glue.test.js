@@ -1,0 +1,141 @@
+/** No compiler sees the glue, so these check that every name in it leads somewhere. */
+import assert from 'node:assert/strict';
+import { existsSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { test } from 'node:test';
+import { XMLValidator } from 'fast-xml-parser';
+import { TEST_ALARM_ID } from '../../core/alarmLink.js';
+import { DONE_CATEGORY, doneNotificationId } from '../../core/notifier.js';
+import { FALLBACK_SOUND_ID, SOUND_IDS, VIBRATE_ONLY } from '../../core/sounds.js';
+import { filesIn, MAIN, MODULE, ROOT } from './kotlin.js';
+
+const read = (...parts) => readFileSync(path.join(...parts), 'utf8');
+const captures = (text, pattern) =>
+  [...text.matchAll(pattern)].map((match) => match.slice(1).join('/'));
+const PACKAGE = path.join(MAIN, 'java/app/alarmdo/bridge');
+const RES = path.join(MAIN, 'res');
+const kotlin = filesIn(MAIN, '.kt')
+  .map((file) => read(file))
+  .join('\n');
+const xml = filesIn(MAIN, '.xml')
+  .map((file) => read(file))
+  .join('\n');
+const manifest = read(MAIN, 'AndroidManifest.xml');
+
+test('the XML is well formed', () => {
+  for (const file of filesIn(MAIN, '.xml'))
+    assert.equal(XMLValidator.validate(read(file)), true, file);
+});
+
+test('the engine imports nothing from Android', () => {
+  const engine = filesIn(path.join(PACKAGE, 'engine'), '.kt')
+    .map((file) => read(file))
+    .join('\n');
+  const roots = new Set(captures(engine, /^import (java|com\.google\.gson|\w+)/gm));
+  assert.deepEqual([...roots].sort(), ['com.google.gson', 'java']);
+});
+
+test('the manifest lists each component, private and ready before the first unlock', () => {
+  const kinds = { activity: 'Activity', receiver: 'BroadcastReceiver', service: 'Service' };
+  const listed = [...manifest.matchAll(/<(activity|receiver|service)\s([^>]*)>/g)].map(
+    ([, tag, attributes]) => {
+      assert.match(attributes, /android:exported="false"/);
+      assert.match(attributes, /android:directBootAware="true"/);
+      return `${captures(attributes, /android:name="app\.alarmdo\.bridge\.(\w+)"/g)}/${kinds[tag]}`;
+    }
+  );
+  const written = captures(kotlin, /^class (\w+) : (Activity|BroadcastReceiver|Service)\(\)/gm);
+  assert.equal(written.length, 3);
+  assert.deepEqual(listed.sort(), written.sort());
+});
+
+test('each permission has a use, and each use its permission', () => {
+  const uses = {
+    FOREGROUND_SERVICE: 'startForegroundService(',
+    FOREGROUND_SERVICE_SPECIAL_USE: 'FOREGROUND_SERVICE_TYPE_SPECIAL_USE',
+    POST_NOTIFICATIONS: '.notify(',
+    RECEIVE_BOOT_COMPLETED: 'LOCKED_BOOT_COMPLETED',
+    SCHEDULE_EXACT_ALARM: 'setAlarmClock(',
+    SYSTEM_ALERT_WINDOW: 'canDrawOverlays(',
+    USE_EXACT_ALARM: 'setAlarmClock(',
+    USE_FULL_SCREEN_INTENT: 'setFullScreenIntent(',
+    VIBRATE: '.vibrate(',
+    WAKE_LOCK: 'newWakeLock(',
+  };
+  assert.deepEqual(captures(manifest, /"android\.permission\.(\w+)"/g), Object.keys(uses));
+  for (const use of Object.values(uses)) assert.ok((kotlin + manifest).includes(use), use);
+});
+
+test('the resources that are named are the ones that exist', () => {
+  const files = filesIn(RES, '.xml').map((file) => path.relative(RES, file).replace('\\', '/'));
+  const existing = new Set([
+    ...captures(files.join('\n'), /^(drawable|layout)\/(\w+)\.xml$/gm),
+    ...captures(xml, /<(bool|color|string|style) name="(\w+)"/g),
+    ...captures(xml, /"@\+(id)\/(\w+)"/g),
+  ]);
+  const named = new Set([
+    ...captures(kotlin, /\bR\.(\w+)\.(\w+)/g),
+    ...captures(xml, /[">]@(\w+)\/(\w+)/g),
+    ...captures(xml, /parent="(\w+)"/g).map((name) => `style/${name}`),
+  ]);
+  assert.deepEqual([...named].sort(), [...existing].sort());
+});
+
+test('each layout has the views that its code fills in', () => {
+  const idsIn = (file) => captures(read(PACKAGE, file), /R\.id\.(\w+)/g);
+  const needs = {
+    alarm_screen: [...idsIn('AlarmActivity.kt'), ...idsIn('Labels.kt')],
+    alarm_notice: [...idsIn('Notifications.kt'), ...idsIn('Labels.kt')],
+    alarm_notice_folded: idsIn('Notifications.kt'),
+  };
+  for (const [layout, ids] of Object.entries(needs)) {
+    const views = captures(read(RES, 'layout', `${layout}.xml`), /@\+id\/(\w+)/g);
+    assert.deepEqual(views.sort(), ids.sort(), layout);
+  }
+});
+
+test("the alarm screen has the app's colours", () => {
+  const [light, dark] = read(ROOT, 'client/constants/palettes.js').split('DARK = {');
+  for (const [folder, palette] of [
+    ['values', light],
+    ['values-night', dark],
+  ]) {
+    const colours = [...read(RES, folder, 'colors.xml').matchAll(/"alarm_(\w+)">(#\w+)</g)];
+    assert.equal(colours.length, 6);
+    for (const [, name, value] of colours) {
+      const key = name.replace(/_(\w)/g, (_, letter) => letter.toUpperCase());
+      assert.ok(palette.includes(` ${key}: '${value}'`), `${folder}: ${key}`);
+    }
+  }
+});
+
+test('Gradle packs a file for every sound', () => {
+  const [folder] = captures(read(MODULE, 'android/build.gradle'), /assets\.srcDir '(.+)'/g);
+  for (const id of SOUND_IDS)
+    assert.ok(existsSync(path.join(MODULE, 'android', folder, `${id}.wav`)), id);
+});
+
+test("the Kotlin uses the same ids as JavaScript's rules", () => {
+  const constants = {
+    DONE_CHANNEL: DONE_CATEGORY,
+    FALLBACK_SOUND_ID,
+    TEST_ID: TEST_ALARM_ID,
+    VIBRATE_ONLY,
+  };
+  for (const [name, value] of Object.entries(constants)) {
+    assert.ok(kotlin.includes(`const val ${name} = "${value}"`), name);
+  }
+  const [todoId, occurrenceAt] = ['todoId', 'occurrenceAt'].map((field) => `\${event.${field}}`);
+  assert.ok(kotlin.includes(`notify("${doneNotificationId(todoId, occurrenceAt)}"`));
+});
+
+test('the module has each call of the contract, with its arguments, on the main thread', () => {
+  const contract = captures(read(ROOT, 'docs/alarm-contract.md'), /^\| `(\w+)\((.*?)\)`/gm);
+  const source = read(PACKAGE, 'AlarmBridgeModule.kt');
+  const written = captures(source, /AsyncFunction(?:<\w+>)?\("(\w+)"\) \{ ?(.*)/g);
+  assert.deepEqual(
+    written.map((call) => call.replace(/: String\??| ->/g, '')),
+    contract
+  );
+  assert.equal(source.split('}.runOnQueue(Queues.MAIN)').length - 1, contract.length);
+});
