@@ -1,0 +1,212 @@
+/** The helper as an assistant meets it: a process, behind a real MCP client. */
+import assert from 'node:assert/strict';
+import { readdirSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import { STOP } from '../core/answers.js';
+import { startSyncedDevice } from '../core/sync/testing/syncedDevice.js';
+import { DAY, toInstant, toWall } from '../core/time.js';
+import {
+  connectCloud,
+  makeFolder,
+  signedInEnv,
+  startCloud,
+  startHelper,
+} from './testing/harness.js';
+
+process.env.TZ = 'America/New_York';
+
+/** A Wednesday. */
+const AT = '2099-05-06T09:30';
+const PILLS = { title: 'Take pills', at: AT };
+const titles = ({ todos }) => todos.map(({ title }) => title);
+const startAlone = (t) => startHelper(t, { ALARM_DO_HOME: makeFolder(t) });
+
+async function startWithPhone(t) {
+  const mock = await startCloud(t);
+  const cloud = await connectCloud(t, mock);
+  const phone = await startSyncedDevice({ now: toInstant(Date.now()), cloud, automatic: false });
+  const env = await signedInEnv(t, mock);
+  return { mock, phone, env, helper: await startHelper(t, env) };
+}
+
+test('a to-do added through a real MCP client rings in the app', async (t) => {
+  const { phone, helper } = await startWithPhone(t);
+  await phone.store.changeSettings({ defaultSoundId: 'harp' });
+  await phone.sync.run();
+
+  const result = await helper.add(PILLS);
+  assert.equal(result.todo.in_cloud, true);
+  assert.match(result.message, /rings once the phone has synced/);
+
+  await phone.sync.run();
+  await phone.setClock('2099-05-06T09:29');
+  assert.deepEqual(phone.ringing(), []);
+  await phone.setClock(AT);
+  assert.deepEqual(phone.ringing(), ['Take pills']);
+  const { source, soundId } = phone.view().active[0].record;
+  assert.deepEqual([source, soundId], ['assistant', 'harp']);
+});
+
+test("it lists the phone's to-dos by next ring, in pages, with the completed on request", async (t) => {
+  const { phone, helper } = await startWithPhone(t);
+  await phone.store.add({ title: 'Later', dueAt: AT, repeatKind: 'weekly', weekdays: [5, 7] });
+  for (const title of ['Done', 'Snoozed', 'Overdue']) {
+    await phone.store.add({ title, dueAt: toWall(Date.now() - DAY) }, { ringNow: true });
+  }
+  await phone.answer('Done', STOP);
+  await phone.answer('Snoozed', '1 hour');
+  await phone.sync.run();
+
+  const list = await helper.list();
+  assert.deepEqual(titles(list), ['Overdue', 'Snoozed', 'Later']);
+  assert.deepEqual([list.synced, list.time_zone], [true, 'America/New_York']);
+  assert.deepEqual(list.todos[2].next_ring, { time: '2099-05-08T09:30', weekday: 'Friday' });
+  assert.ok(list.now.time >= toWall(phone.nowMs) && list.now.time <= toWall(Date.now()));
+
+  const first = await helper.list({ include_completed: true, limit: 3 });
+  const second = await helper.list({ include_completed: 'True', offset: first.next_offset });
+  assert.deepEqual(
+    [...first.todos, ...second.todos].map(({ status }) => status),
+    ['overdue', 'snoozed', 'waiting', 'completed']
+  );
+  assert.deepEqual([second.total, second.next_offset], [4, null]);
+});
+
+test('there are exactly two tools', async (t) => {
+  const { tools } = await startAlone(t);
+  assert.deepEqual(
+    tools.map(({ name, annotations }) => [name, Boolean(annotations.readOnlyHint)]),
+    [
+      ['list_todos', true],
+      ['add_todo', false],
+    ]
+  );
+});
+
+test('the same request twice adds one to-do, however it is spelt', async (t) => {
+  const helper = await startAlone(t);
+  const weekly = { title: 'Café 薬', at: AT, repeat: 'weekly', weekdays: ['Monday', 'Sunday'] };
+  const { todo } = await helper.add(weekly);
+  for (const sloppy of [
+    {},
+    { title: '  cafe\u0301  薬 ', repeat: ' WEEKLY ', weekdays: [7, '1', 'mon'] },
+    { at: '2099-05-06 13:30:00Z', repeat: null, weekdays: 'sun, Mon' },
+  ]) {
+    const again = await helper.add({ ...weekly, ...sloppy });
+    assert.deepEqual([again.added, again.todo], [false, todo]);
+  }
+  assert.equal((await helper.add({ ...weekly, at: '2099-05-06T21:30' })).added, true);
+  assert.equal((await helper.list()).total, 2);
+});
+
+test('a to-do that the owner deleted can be asked for again', async (t) => {
+  const { phone, helper } = await startWithPhone(t);
+  const { todo } = await helper.add(PILLS);
+  await phone.sync.run();
+  await phone.store.remove(todo.id);
+  await phone.sync.run();
+  assert.equal((await helper.add(PILLS)).added, true);
+  await phone.sync.run();
+  assert.deepEqual(phone.titles(), ['Take pills']);
+});
+
+test('bad input says what to send, and adds nothing', async (t) => {
+  const helper = await startAlone(t);
+  for (const [input, message] of [
+    [{ title: ' \u200b' }, /Enter a title\. Send "title"/],
+    [{ title: 'x'.repeat(201) }, /200 characters/],
+    [{ title: undefined }, /Send "title"/],
+    [{ at: 5 }, /Send "at"/],
+    [{ at: '2099-05-06' }, /no time of day.*Send "at"/],
+    [{ at: '2099-02-30T09:00' }, /real time.*Send "at"/],
+    [{ at: '2020-05-06T09:00' }, /has passed\. It is now \w+day .* America\/New_York/],
+    [{ at: '2020-05-06T09:00', repeat: 'daily' }, /has passed/],
+    [{ repeat: 'monthly' }, /none, daily or weekly/],
+    [{ repeat: 'weekly' }, /Pick at least one day\. Send "weekdays"/],
+    [{ repeat: 'daily', weekdays: [1] }, /Send "repeat" as weekly/],
+    [{ weekdays: [0] }, /1 \(Monday\) to 7 \(Sunday\)/],
+    [{ time: '9:30' }, /Unknown argument "time"\. Send only title, at, repeat, weekdays/],
+  ]) {
+    await assert.rejects(helper.add({ ...PILLS, ...input }), message);
+  }
+  await assert.rejects(helper.list({ limit: 201 }), /from 1 to 200/);
+  await assert.rejects(helper.list({ completed: true }), /Send only include_completed/);
+  assert.equal((await helper.list()).total, 0);
+});
+
+test('a time that spring skips is reported as when it will ring', async (t) => {
+  const helper = await startAlone(t);
+  const { todo } = await helper.add({ ...PILLS, at: '2099-03-08T02:30' });
+  assert.deepEqual(todo.next_ring, { time: '2099-03-08T03:30', weekday: 'Sunday' });
+});
+
+test('with no cloud a to-do is kept, privately, and a later helper uploads it', async (t) => {
+  const home = join(makeFolder(t), 'new');
+  const alone = await startHelper(t, { ALARM_DO_HOME: home });
+  const result = await alone.add(PILLS);
+  assert.equal(result.todo.in_cloud, false);
+  assert.match(result.message, /will NOT ring until.*iCloud is not set up/);
+  await alone.close();
+
+  const { mock, phone } = await startWithPhone(t);
+  const later = await startHelper(t, await signedInEnv(t, mock, 'owner', home));
+  assert.equal((await later.list()).todos[0].in_cloud, true);
+  await phone.sync.run();
+  assert.deepEqual(phone.titles(), ['Take pills']);
+  const modes = ['.', ...readdirSync(home)].map((name) => statSync(join(home, name)).mode);
+  assert.deepEqual(
+    modes.map((mode) => mode.toString(8).slice(-3)),
+    ['700', '600', '600']
+  );
+});
+
+test('each result says truthfully why the cloud was not reached, and shows no token', async (t) => {
+  const { mock, helper } = await startWithPhone(t);
+  const expectLocal = async (title, why) => {
+    const results = [await helper.add({ title, at: AT }), await helper.list()];
+    assert.deepEqual([results[0].todo.in_cloud, results[1].synced], [false, false]);
+    results.forEach(({ message }) => assert.match(message, why));
+    assert.doesNotMatch(JSON.stringify(results), /secret/);
+  };
+  await helper.list();
+
+  mock.unreachable = true;
+  await expectLocal('A', /could not be reached/);
+  mock.unreachable = false;
+  mock.failure = { serverErrorCode: 'QUOTA_EXCEEDED' };
+  await expectLocal('B', /QUOTA_EXCEEDED/);
+  mock.failure = null;
+  assert.deepEqual(
+    (await helper.list()).todos.map((todo) => todo.in_cloud),
+    [true, true]
+  );
+  mock.deleteZone();
+  await expectLocal('A', /data was deleted/);
+  mock.signOutEveryone();
+  await expectLocal('C', /alarm-do-helper login/);
+});
+
+test('several helpers at once lose nothing and double nothing', async (t) => {
+  const { phone, env, helper } = await startWithPhone(t);
+  const helpers = [helper, ...(await Promise.all([1, 2].map(() => startHelper(t, env))))];
+  const results = await Promise.all(
+    helpers.flatMap((each, n) =>
+      ['Shared', ...[1, 2, 3, 4].map((m) => `${n}.${m}`)].map((title) =>
+        each.add({ title, at: AT })
+      )
+    )
+  );
+  assert.equal(results.filter(({ added }) => added).length, 13);
+  assert.ok(results.every(({ todo }) => todo.in_cloud));
+  await phone.sync.run();
+  assert.equal(phone.titles().length, 13);
+  for (const each of helpers) assert.deepEqual(titles(await each.list()), phone.titles());
+});
+
+test('a data folder that cannot be used is named', async (t) => {
+  const file = join(makeFolder(t), 'file');
+  writeFileSync(file, '');
+  const helper = await startHelper(t, { ALARM_DO_HOME: file });
+  await assert.rejects(helper.add(PILLS), /data folder .*file cannot be used/);
+});
