@@ -13,7 +13,7 @@ describeEngine('scenarios on the store and the engine', (jvm) => {
 
   it('holds both sides to an expectation', async () => {
     const steps = [
-      { zone: 'UTC', now: '2031-05-06T07:00' },
+      { zone: 'UTC', now: '2031-05-06T07:00', expect: { rings: { Call: [] } } },
       { add: 'Call', at: '2031-05-06T08:00', expect: { ringing: ['Call'] } },
     ];
     assert.deepEqual(await run({ steps }), [

@@ -1,12 +1,14 @@
 /** Plays a scenario on the real store and the real engine, with JavaScript asleep between steps. */
 import assert from 'node:assert/strict';
-import { readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { STOP } from '../../../core/answers.js';
 import { startDevice } from '../../../core/testing/device.js';
 import { toMs } from '../../../core/time.js';
 import { createPhone } from './phone.js';
 
-const savedAlarms = (phone) => JSON.parse(readFileSync(phone.device.file, 'utf8')).plan.alarms;
+/** There is no file until the plan first holds something. */
+const savedAlarms = ({ device: { file } }) =>
+  existsSync(file) ? JSON.parse(readFileSync(file, 'utf8')).plan.alarms : [];
 
 /** The due rings. What the phone shows is read first, since a look at the status would repair it. */
 async function ringsOn(phone) {
