@@ -1,4 +1,5 @@
 /** The app's store and sync over the data folder, which several helpers may share. */
+/* eslint no-use-before-define: ['error', { functions: false }] -- a turn can plan a later one */
 import { randomUUID } from 'node:crypto';
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
@@ -72,12 +73,7 @@ export function createWorkspace(settings) {
       } finally {
         // A lock that cannot be given back goes stale by itself.
         await release().catch(() => {});
-        clearTimeout(retry);
-        const mayPass = ['unreachable', 'throttled'].includes(parts?.sync.getState().reason);
-        if (mayPass && parts.repository.unsentIds().length > 0) {
-          // eslint-disable-next-line no-use-before-define
-          retry = setTimeout(syncInBackground, MINUTE).unref();
-        }
+        if (parts) retryLaterIfNeeded();
       }
     });
     queue = result.catch(() => {});
@@ -85,7 +81,17 @@ export function createWorkspace(settings) {
   }
 
   /** A failure here meets the next tool call too, which reports it. */
-  const syncInBackground = () => use(({ sync }) => sync.run()).catch(() => {});
+  function syncInBackground() {
+    use(({ sync }) => sync.run()).catch(() => {});
+  }
+
+  /** A to-do cannot ring until it is uploaded, and the assistant may never call again. */
+  function retryLaterIfNeeded() {
+    clearTimeout(retry);
+    const mayPass = ['unreachable', 'throttled'].includes(parts.sync.getState().reason);
+    if (!mayPass || parts.repository.unsentIds().length === 0) return;
+    retry = setTimeout(syncInBackground, MINUTE).unref();
+  }
 
   return { use, syncInBackground, hasICloud: settings.iCloud !== null };
 }

@@ -159,6 +159,17 @@ test("a finished to-do's tombstone yields to an undo that it had not heard of", 
   assert.deepEqual(tablet.ringing(), ['Take pills']);
 });
 
+test('an undo also brings back a to-do that was renamed before its purge', async () => {
+  const { phone, tablet } = await purged(async (pair) => {
+    await syncAll(pair.tablet);
+    await pair.phone.store.edit(pair.id, { title: 'Pills' });
+    await pair.setTime('2031-05-06T09:10');
+    await pair.tablet.store.undo(pair.tablet.view().completedToday[0].id);
+  });
+  await syncAll(tablet, phone);
+  assert.deepEqual(phone.ringing(), ['Take pills']);
+});
+
 test("a deleted to-do's tombstone yields to nothing", async () => {
   const { phone, tablet, id, setTime } = await startPair({ todo: PILLS });
   await phone.store.remove(id);
