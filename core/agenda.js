@@ -1,11 +1,11 @@
 /** Every to-do, aligned. Only those that a write or the clock has touched are aligned again. */
 import { align } from './align.js';
-import { belongsTo, repeats, scheduleKey } from './schedule.js';
+import { belongsTo, isCompleted, repeats, scheduleKey } from './schedule.js';
 
 const compareText = (a, b) => Number(a > b) - Number(a < b);
 
 export const byTitle = (a, b) => compareText(a.title, b.title) || compareText(a.id, b.id);
-const byRingTime = (a, b) => a.fireMs - b.fireMs || byTitle(a, b);
+export const byRingTime = (a, b) => a.fireMs - b.fireMs || byTitle(a, b);
 
 export function createAgenda(repository) {
   const aligned = new Map();
@@ -84,7 +84,7 @@ export function createAgenda(repository) {
       if (!current || !repeats(current.record) || !(occurrenceAt < current.occurrenceAt)) return;
       if (occurrenceAt >= current.record.occurrenceAt) return;
       if (!belongsTo(current.record, occurrenceAt)) return;
-      if (repository.completionsOf(todoId).has(occurrenceAt)) return;
+      if (isCompleted(repository.completionsOf(todoId), occurrenceAt)) return;
       setReopened(todoId, { occurrenceAt, schedule: scheduleKey(current.record) });
       touched.add(todoId);
     },

@@ -10,13 +10,7 @@ import {
   scheduledBefore,
   skipCompleted,
 } from './schedule.js';
-import { dateOf, MINUTE, toInstant, toMs } from './time.js';
-
-/** A one-off whose time has passed rings this long after its undo. */
-export const UNDO_DELAY = MINUTE;
-
-export const undoneEarly = (completion) =>
-  toMs(completion.undoneAt) < toMs(completion.occurrenceAt);
+import { toMs } from './time.js';
 
 function result(todo, status, occurrenceAt, snoozedUntil, nextFireAt, ringFor, validUntilMs) {
   return {
@@ -43,19 +37,10 @@ function alignOneOff(todo, completions) {
   if (completion ? completion.undoneAt === null : todo.status === 'done') {
     return finished(todo, 'done');
   }
-  let snooze = todo.snoozedUntil;
-  if (completion && !undoneEarly(completion)) {
-    const soonestMs = toMs(completion.undoneAt) + UNDO_DELAY;
-    if (!snooze || toMs(snooze) < soonestMs) snooze = toInstant(soonestMs);
-  }
+  const soonest = completion?.ringsAgainAt;
+  const snoozedLater = !soonest || toMs(todo.snoozedUntil) > toMs(soonest);
+  const snooze = snoozedLater ? todo.snoozedUntil : soonest;
   return result(todo, 'active', todo.dueAt, snooze, snooze ?? todo.dueAt, todo.dueAt, Infinity);
-}
-
-/** Whether an early tick of this occurrence was undone before its time, and since the last edit. */
-function wasGivenBack(todo, completion) {
-  if (!(completion?.undoneAt >= todo.editedAt && undoneEarly(completion))) return false;
-  // A later occurrence has replaced it, even though Tomorrow then took that one off the schedule.
-  return !(todo.skipDate > dateOf(completion.occurrenceAt));
 }
 
 function alignRepeat(todo, completions, now, reopenedAt) {
@@ -70,7 +55,7 @@ function alignRepeat(todo, completions, now, reopenedAt) {
   const coming = scheduledAfterNow(todo, now);
   const arrived = scheduledBefore(todo, coming);
   let open = reopenedAt && reopenedAt < todo.occurrenceAt ? reopenedAt : todo.occurrenceAt;
-  if (arrived && (arrived > open || wasGivenBack(todo, completions.get(arrived)))) open = arrived;
+  if (arrived && arrived > open) open = arrived;
 
   const overtaker = overtaking(open);
   if (overtaker && isCompleted(completions, overtaker)) open = overtaker;

@@ -1,6 +1,6 @@
 /**
  * Stop, the snoozes and the early tick. Each rule takes an aligned to-do and its completions, and
- * returns the records to write, the deciding one first.
+ * returns the records to write, in order.
  */
 import { completionId, revise } from './records.js';
 import { belongsTo, isCompleted, repeats, uncompletedAfter } from './schedule.js';
@@ -56,9 +56,10 @@ function snooze({ record: todo }, completions, { occurrenceAt, choice, at, snooz
 }
 
 function predatesUndo(aligned, completions, event) {
-  // A repeat's undone occurrence is open again only if it lay ahead, so its answer is a new one
-  // even when a clock set back makes it look old.
-  if (repeats(aligned.record) && aligned.occurrenceAt === event.occurrenceAt) return false;
+  // A repeat's undone occurrence can ring again before the time of its undo, if the clock is set
+  // back. So its snoozes always count, and so does a Stop while it is open.
+  const mayBeNew = event.choice !== STOP || aligned.occurrenceAt === event.occurrenceAt;
+  if (repeats(aligned.record) && mayBeNew) return false;
   return event.at <= completions.get(event.occurrenceAt)?.undoneAt;
 }
 

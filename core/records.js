@@ -42,7 +42,8 @@ const SHAPES = {
     isText(completion.todoId) &&
     isWall(completion.occurrenceAt) &&
     isInstant(completion.completedAt) &&
-    (completion.undoneAt === null || isInstant(completion.undoneAt)),
+    (completion.undoneAt === null || isInstant(completion.undoneAt)) &&
+    (!completion.ringsAgainAt || isInstant(completion.ringsAgainAt)),
   settings: (settings) =>
     settings.id === DEFAULT_SETTINGS.id &&
     isText(settings.theme) &&

@@ -152,10 +152,13 @@ export function createRepository(storage) {
       device = { ...device, [name]: value };
     },
 
-    /** Writes a rule's records. The first decides, and a failure to write it changes nothing. */
-    async commit([deciding, ...following]) {
-      if (!deciding) return;
-      await this.put([deciding]);
+    /** Writes a rule's records in order. Nothing has changed until the completion is written. */
+    async commit(changed) {
+      const deciding = changed.findIndex(({ kind }) => kind === 'completion');
+      const following = deciding === -1 ? [] : changed.slice(deciding + 1);
+      for (const record of changed.slice(0, changed.length - following.length)) {
+        await this.put([record]);
+      }
       // The rest only bring the to-do's record up to date. Aligning is right without them.
       await this.put(following).catch(() => {});
     },

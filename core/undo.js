@@ -1,9 +1,8 @@
 /** The one rule behind every way to undo: the swipe, the bar, the row's action, the notification. */
-import { UNDO_DELAY, undoneEarly } from './align.js';
 import { revise } from './records.js';
 import { Refusal } from './refusal.js';
-import { repeats } from './schedule.js';
-import { HOUR, toInstant, toMs } from './time.js';
+import { belongsTo, repeats } from './schedule.js';
+import { dateOf, HOUR, MINUTE, toInstant, toMs } from './time.js';
 
 const UNDO_WINDOW = 168 * HOUR;
 
@@ -21,24 +20,34 @@ export function undoObstacle(todo, completion, now) {
   return null;
 }
 
-/** Returns the records to write, the deciding one first. */
+/** The occurrence that a repeat's record must name for the undo to have the right effect. */
+function openAfterUndo({ record: todo, occurrenceAt: open }, occurrenceAt, isAhead) {
+  if (isAhead) {
+    const ringable = belongsTo(todo, occurrenceAt) && dateOf(occurrenceAt) !== todo.skipDate;
+    return ringable && occurrenceAt < open ? occurrenceAt : todo.occurrenceAt;
+  }
+  // A record that never caught up with its Stop would open the past occurrence again.
+  return todo.occurrenceAt <= occurrenceAt && occurrenceAt < open ? open : todo.occurrenceAt;
+}
+
+/** Returns the records to write, in order. */
 export function undo(aligned, completion, now) {
   const obstacle = undoObstacle(aligned, completion, now);
   if (obstacle) throw new Refusal('undo', obstacle);
 
   const todo = aligned.record;
-  const undone = revise(completion, { undoneAt: now.instant }, now.instant);
-  const { occurrenceAt } = completion;
-  const withTodo = (changes) => [undone, revise(todo, changes, now.instant)];
+  const isAhead = toMs(completion.occurrenceAt) > now.ms;
+  const undone = (ringsAgainAt) =>
+    revise(completion, { undoneAt: now.instant, ringsAgainAt }, now.instant);
 
   if (repeats(todo)) {
-    // A record that never caught up with its Stop would open the past occurrence again.
-    const behind = todo.occurrenceAt <= occurrenceAt && occurrenceAt < aligned.occurrenceAt;
-    return behind && !undoneEarly(undone)
-      ? withTodo({ occurrenceAt: aligned.occurrenceAt, snoozedUntil: null })
-      : [undone];
+    const occurrenceAt = openAfterUndo(aligned, completion.occurrenceAt, isAhead);
+    if (occurrenceAt === todo.occurrenceAt) return [undone(null)];
+    // The to-do goes first: while the completion stands, this change to it has no effect.
+    return [revise(todo, { occurrenceAt, snoozedUntil: null }, now.instant), undone(null)];
   }
-  if (occurrenceAt !== todo.dueAt) return [undone];
-  const snoozedUntil = undoneEarly(undone) ? null : toInstant(now.ms + UNDO_DELAY);
-  return withTodo({ status: 'active', snoozedUntil });
+  if (completion.occurrenceAt !== todo.dueAt) return [undone(null)];
+  // The completion carries the time too, for when it is stored or synced without its to-do.
+  const snoozedUntil = isAhead ? null : toInstant(now.ms + MINUTE);
+  return [undone(snoozedUntil), revise(todo, { status: 'active', snoozedUntil }, now.instant)];
 }

@@ -86,24 +86,17 @@ export function createOwner(world, seed) {
   const span = () => 1 + below(pick([MINUTE, HOUR, 3 * DAY]));
 
   /**
-   * The clock never goes back past an undone occurrence or the one before a snooze, and no zone
-   * moves an undo across its occurrence. The plan says nothing of those, so there the engine
-   * differs from an app that stays open.
+   * The clock never goes back past an undo, since a Stop older than an undo changes nothing, or
+   * past the occurrence before a snooze, where the engine drops the snooze and the app keeps it.
    */
   async function changeClock(changes) {
     const { now, zone } = { ...device, ...changes };
     const { active, completionsOf } = world.view();
-    const crosses = (wall, from, to) => toWall(from) < wall !== wallIn(to, zone) < wall;
-    const goesBackPast = (wall) => toWall(device.now) >= wall && crosses(wall, device.now, now);
+    const goesBackPast = (wall) => toWall(device.now) >= wall && wallIn(now, zone) < wall;
     const unsettles = ({ record: todo }) =>
-      (repeats(todo) &&
-        todo.snoozedUntil &&
-        goesBackPast(scheduledBefore(todo, todo.occurrenceAt))) ||
-      [...completionsOf(todo.id).values()].some(
-        ({ occurrenceAt, undoneAt }) =>
-          undoneAt &&
-          (goesBackPast(occurrenceAt) || crosses(occurrenceAt, toMs(undoneAt), toMs(undoneAt)))
-      );
+      repeats(todo) &&
+      ((todo.snoozedUntil && goesBackPast(scheduledBefore(todo, todo.occurrenceAt))) ||
+        [...completionsOf(todo.id).values()].some(({ undoneAt }) => toMs(undoneAt) >= now));
     if (!active.some(unsettles)) await world.setClock(changes);
   }
 
