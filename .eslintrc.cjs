@@ -6,7 +6,13 @@ const forbid = (message, group) => ({
 const TESTS = ['**/*.test.js', '**/*.test.mjs', '**/*.spec.js', '**/testing/**'];
 const STAND_INS = '**/testing/**';
 // Packages that draw are fine anywhere; these reach the device.
-const DEVICE_PACKAGES = ['expo', 'expo-*', '!expo-status-bar', '@react-native-async-storage/*'];
+const DEVICE_PACKAGES = [
+  'expo',
+  'expo-*',
+  '!expo-font',
+  '!expo-status-bar',
+  '@react-native-async-storage/*',
+];
 
 module.exports = {
   root: true,

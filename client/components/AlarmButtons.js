@@ -6,6 +6,7 @@ import { TEST_ALARM_ID } from '../../core/alarmLink';
 import { completionId } from '../../core/records';
 import { snoozeReturnMs } from '../../core/snoozeReturn';
 import { readNow } from '../../core/time';
+import { STRAY_TAP_MS } from '../constants/motion';
 import { ringShape } from '../constants/shapes';
 import { useFormats } from '../contexts/FormatContext';
 import { useSay } from '../contexts/MessageContext';
@@ -15,10 +16,7 @@ import alarm from '../styles/alarm';
 import AppText from './AppText';
 import Button from './Button';
 
-/** A tap meant for the screen beneath, or the second of a double tap, lands within this time. */
-const DEAF_FOR = 500;
-
-/** The four answers to one ring. Give it a key, so that each ring starts deaf. */
+/** The four answers to one ring. Give it a key, so that each ring ignores stray taps. */
 export default function AlarmButtons({ ring, nowMs }) {
   const styles = useStyles(alarm);
   const formats = useFormats();
@@ -32,7 +30,7 @@ export default function AlarmButtons({ ring, nowMs }) {
   useEffect(() => {
     const timer = setTimeout(() => {
       listening.current = true;
-    }, DEAF_FOR);
+    }, STRAY_TAP_MS);
     return () => clearTimeout(timer);
   }, []);
 

@@ -38,7 +38,7 @@ export default function CardList({ sections, header, empty, renderItem = undefin
       renderSectionHeader={renderHeading}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
-      contentContainerStyle={styles.list}
+      contentContainerStyle={sections.length > 0 ? styles.list : styles.emptyList}
       onScrollBeginDrag={slot.interrupt}
       stickySectionHeadersEnabled={false}
       // One screenful at first and small batches after, so that no batch holds up a swipe or a ring.

@@ -2,16 +2,14 @@ import PropTypes from 'prop-types';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useStyles, useTheme } from '../contexts/ThemeContext';
-import useUndo from '../hooks/useUndo';
 import cards from '../styles/cards';
 import AppText from './AppText';
 import Icon from './Icon';
 import SwipeRow from './SwipeRow';
 
-function CompletedRow({ id, title, time, detail, canUndo, onLeaving, onGone, testID }) {
+function CompletedRow({ id, title, time, detail, canUndo, leaving, onUndo, testID }) {
   const styles = useStyles(cards);
   const theme = useTheme();
-  const { undo } = useUndo();
 
   const card = (actions) => (
     <View
@@ -43,16 +41,12 @@ function CompletedRow({ id, title, time, detail, canUndo, onLeaving, onGone, tes
     );
   }
 
-  const act = () => {
-    onLeaving(id);
-    return undo(id);
-  };
   return (
     <SwipeRow
       label="Undo"
       icon="undo-variant"
-      onAction={act}
-      onGone={() => onGone(id)}
+      onAction={() => onUndo(id)}
+      leaving={leaving}
       testID={testID}
     >
       {card}
@@ -67,8 +61,8 @@ CompletedRow.propTypes = {
   time: PropTypes.string.isRequired,
   detail: PropTypes.string.isRequired,
   canUndo: PropTypes.bool.isRequired,
-  onLeaving: PropTypes.func.isRequired,
-  onGone: PropTypes.func.isRequired,
+  leaving: PropTypes.bool.isRequired,
+  onUndo: PropTypes.func.isRequired,
   testID: PropTypes.string.isRequired,
 };
 

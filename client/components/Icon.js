@@ -1,18 +1,24 @@
-import createIconSet from '@expo/vector-icons/createIconSet';
 import font from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialCommunityIcons.ttf';
+import { useFonts } from 'expo-font';
 import PropTypes from 'prop-types';
-import { View } from 'react-native';
-import GLYPHS from '../constants/glyphs';
+import { Text } from 'react-native';
+import GLYPHS from '../constants/glyphs.json';
 
-const MaterialCommunityIcons = createIconSet(GLYPHS, 'material-community', font);
+const FAMILY = 'material-community';
 
-/** Always decoration: the control that holds it has the name. Its box keeps layout still while the font loads. */
+/** One of the MaterialCommunityIcons in glyphs.json; the build drops the rest of the font. */
 export default function Icon({ name, color, size = 24 }) {
-  const box = { width: size, height: size };
+  const [loaded, late] = useFonts({ [FAMILY]: font });
+  const ready = loaded || late;
+  const box = { width: size, height: size, fontSize: size, lineHeight: size, flexShrink: 0 };
   return (
-    <View aria-hidden style={box}>
-      <MaterialCommunityIcons name={name} color={color} size={size} />
-    </View>
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[box, ready && { color, fontFamily: FAMILY }]}
+    >
+      {ready && String.fromCodePoint(parseInt(GLYPHS[name], 16))}
+    </Text>
   );
 }
 

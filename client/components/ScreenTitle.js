@@ -4,7 +4,7 @@ import { useStyles } from '../contexts/ThemeContext';
 import screen from '../styles/screen';
 import AppText from './AppText';
 
-export default function ScreenTitle({ title, subtitle = undefined }) {
+export default function ScreenTitle({ title, subtitle = undefined, children = null }) {
   const styles = useStyles(screen);
   return (
     <View style={styles.titleBlock}>
@@ -12,8 +12,13 @@ export default function ScreenTitle({ title, subtitle = undefined }) {
         {title}
       </AppText>
       {subtitle && <AppText kind="note">{subtitle}</AppText>}
+      {children}
     </View>
   );
 }
 
-ScreenTitle.propTypes = { title: PropTypes.string.isRequired, subtitle: PropTypes.string };
+ScreenTitle.propTypes = {
+  title: PropTypes.string.isRequired,
+  subtitle: PropTypes.string,
+  children: PropTypes.node,
+};

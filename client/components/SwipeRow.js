@@ -3,24 +3,24 @@ import { useId, useRef } from 'react';
 import { Pressable, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
 import { GUTTER } from '../constants/layout';
+import { GLIDE } from '../constants/motion';
 import { useStyles, useTheme } from '../contexts/ThemeContext';
-import useSwipe, { ACTION_WIDTH, GLIDE } from '../hooks/useSwipe';
+import usePresence from '../hooks/usePresence';
+import useSwipe, { ACTION_WIDTH } from '../hooks/useSwipe';
 import cards from '../styles/cards';
 import AppText from './AppText';
 import Icon from './Icon';
 
 /**
- * A row that swipes left to uncover one action. `onAction` resolves to whether it worked.
- * A destructive action needs the tap on its button. Any other also fires from a full swipe, and
- * then the row slides away and calls `onGone`.
+ * A row that swipes left to uncover one action. A destructive action needs the tap on its button;
+ * any other also fires from a full swipe. A row that is still listed after its action closes again.
  */
 export default function SwipeRow({
   label,
   icon,
   onAction,
-  onGone = undefined,
+  leaving = false,
   destructive = false,
   testID,
   children,
@@ -29,8 +29,7 @@ export default function SwipeRow({
   const theme = useTheme();
   const cardId = useId();
   const width = useSharedValue(Infinity);
-  const height = useSharedValue(0);
-  const presence = useSharedValue(1);
+  const presence = usePresence({ leaving });
   const acting = useRef(false);
   // eslint-disable-next-line no-use-before-define -- the swipe and its action each need the other
   const swipe = useSwipe({ width, onFullSwipe: destructive ? undefined : act });
@@ -41,25 +40,16 @@ export default function SwipeRow({
     acting.current = true;
     swipe.release();
     if (!destructive) offset.set(withTiming(-width.get() - GUTTER, GLIDE));
-    const worked = await onAction();
-    if (!worked) {
-      acting.current = false;
-      swipe.close();
-      onGone?.();
-    } else if (onGone) {
-      presence.set(withTiming(0, GLIDE, () => scheduleOnRN(onGone)));
-    }
+    await onAction();
+    acting.current = false;
+    swipe.close();
   }
 
-  function measure({ nativeEvent: { layout } }) {
-    width.set(layout.width - 2 * GUTTER);
-    height.set(layout.height);
+  function measure(event) {
+    width.set(event.nativeEvent.layout.width - 2 * GUTTER);
+    presence.measure(event);
   }
 
-  const collapsing = useAnimatedStyle(() => ({
-    marginBottom: (presence.get() - 1) * height.get(),
-    opacity: presence.get(),
-  }));
   const sliding = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   // The label keeps to the middle of what is uncovered.
   const following = useAnimatedStyle(() => ({
@@ -71,7 +61,7 @@ export default function SwipeRow({
     : [theme.accent, theme.onAccent];
 
   return (
-    <Animated.View style={[styles.slot, collapsing]} onLayout={measure} testID={testID}>
+    <Animated.View style={[styles.slot, presence.style]} onLayout={measure} testID={testID}>
       <GestureDetector gesture={swipe.gesture} touchAction="pan-y">
         <Animated.View id={cardId} style={[styles.front, sliding]}>
           {children({ list: [{ name: label, label }], perform: act })}
@@ -106,7 +96,7 @@ SwipeRow.propTypes = {
   label: PropTypes.string.isRequired,
   icon: PropTypes.string.isRequired,
   onAction: PropTypes.func.isRequired,
-  onGone: PropTypes.func,
+  leaving: PropTypes.bool,
   destructive: PropTypes.bool,
   testID: PropTypes.string.isRequired,
   /** Draws the card, given the action for screen readers. */

@@ -1,19 +1,27 @@
 import PropTypes from 'prop-types';
 import { memo } from 'react';
-import { View } from 'react-native';
-import { alignedShape } from '../constants/shapes';
+import Animated from 'react-native-reanimated';
+import { alignedShape, phaseShape } from '../constants/shapes';
 import { useStyles } from '../contexts/ThemeContext';
+import usePresence from '../hooks/usePresence';
 import cards from '../styles/cards';
 import Button from './Button';
 import TodoCard from './TodoCard';
 
-function UpcomingRow({ todo, time, snoozed, onOpen, onTick }) {
+function UpcomingRow({ todo, time, snoozed, arriving, phase, onOpen, onTick }) {
   const styles = useStyles(cards);
+  const presence = usePresence({ arriving, leaving: phase === 'leaving' });
+  const ticked = phase !== 'listed';
+
   return (
-    <View style={styles.slot} testID="upcoming-row">
-      <TodoCard todo={todo} time={time} snoozed={snoozed} onOpen={onOpen}>
+    <Animated.View
+      style={[styles.slot, presence.style]}
+      onLayout={presence.measure}
+      testID="upcoming-row"
+    >
+      <TodoCard todo={todo} time={time} snoozed={snoozed} onOpen={(id) => ticked || onOpen(id)}>
         <Button
-          kind="plain"
+          kind={ticked ? 'filled' : 'plain'}
           icon="check"
           iconOnly
           label="Mark done"
@@ -22,7 +30,7 @@ function UpcomingRow({ todo, time, snoozed, onOpen, onTick }) {
           onPress={() => onTick(todo)}
         />
       </TodoCard>
-    </View>
+    </Animated.View>
   );
 }
 
@@ -30,6 +38,8 @@ UpcomingRow.propTypes = {
   todo: alignedShape.isRequired,
   time: PropTypes.string.isRequired,
   snoozed: PropTypes.bool.isRequired,
+  arriving: PropTypes.bool.isRequired,
+  phase: phaseShape.isRequired,
   onOpen: PropTypes.func.isRequired,
   onTick: PropTypes.func.isRequired,
 };

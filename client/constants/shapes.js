@@ -24,4 +24,6 @@ export const ringShape = PropTypes.shape({
   fireMs: PropTypes.number.isRequired,
 });
 
+export const phaseShape = PropTypes.oneOf(['listed', 'staying', 'leaving']);
+
 export const styleShape = PropTypes.oneOfType([PropTypes.object, PropTypes.array]);

@@ -1,7 +1,8 @@
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
-import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { GLIDE } from '../constants/motion';
 import { useInterruption } from '../contexts/InterruptionContext';
 import { tap } from '../services/haptics';
 
@@ -10,9 +11,6 @@ const FULL_SWIPE_SHARE = 0.4;
 // A drag is a swipe if it goes 16 points sideways before it goes 9 up or down: within about 30°.
 const SIDEWAYS = 16;
 const UP_OR_DOWN = 9;
-
-/** Reanimated skips to the end of it under reduced motion. */
-export const GLIDE = { duration: 180, easing: Easing.out(Easing.cubic) };
 
 /**
  * A row's swipe to the left. The gesture's callbacks run on the UI thread on phones.

@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
 import { groupByDay, isSnoozed } from '../../core/lists';
 import AllRow from '../components/AllRow';
 import Button from '../components/Button';
@@ -11,23 +10,28 @@ import Toolbar from '../components/Toolbar';
 import { useSnapshot } from '../contexts/RuntimeContext';
 import useAddTodo from '../hooks/useAddTodo';
 import useDeleteTodo from '../hooks/useDeleteTodo';
+import useOpenTodo from '../hooks/useOpenTodo';
 
 export default function All() {
-  const navigation = useNavigation();
   const { now, active } = useSnapshot();
   const add = useAddTodo();
   const remove = useDeleteTodo();
-  const open = useCallback((todoId) => navigation.navigate('Editor', { todoId }), [navigation]);
+  const open = useOpenTodo();
   const days = useMemo(() => groupByDay(active, ({ fireMs }) => fireMs), [active]);
 
   return (
-    <Screen inTabs header={<Toolbar />} footer={<Button label="Add" icon="plus" onPress={add} />}>
+    <Screen inTabs footer={<Button label="Add" icon="plus" onPress={add} />}>
       <CardList
         sections={days}
         renderItem={({ item }) => (
           <AllRow todo={item} snoozed={isSnoozed(item, now)} onOpen={open} onDelete={remove} />
         )}
-        header={<ScreenTitle title="All" />}
+        header={
+          <>
+            <Toolbar />
+            <ScreenTitle title="All" />
+          </>
+        }
         empty={
           <Notice
             icon="format-list-bulleted"

@@ -39,8 +39,9 @@ export default function Settings() {
   }
 
   return (
-    <Screen inTabs header={<Toolbar />}>
+    <Screen inTabs>
       <ScrollView contentContainerStyle={styles.list}>
+        <Toolbar />
         <ScreenTitle title="Settings" />
         <SettingCard name="Default sound" note="For new to-dos.">
           <Button

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import Icon from '../components/Icon';
-import { useTheme } from '../contexts/ThemeContext';
+import { useStyles, useTheme } from '../contexts/ThemeContext';
+import screen from '../styles/screen';
 import All from './All';
 import Settings from './Settings';
 import Today from './Today';
@@ -22,8 +23,16 @@ const TABS = [
 
 export default function Tabs() {
   const theme = useTheme();
+  const styles = useStyles(screen);
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false, tabBarInactiveTintColor: theme.mutedText }}>
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: theme.mutedText,
+        tabBarLabelStyle: styles.tabLabel,
+        tabBarIconStyle: styles.tabIcon,
+      }}
+    >
       {TABS.map(({ name, component, options }) => (
         <Tab.Screen key={name} name={name} component={component} options={options} />
       ))}

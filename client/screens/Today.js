@@ -1,64 +1,51 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
-import { isSnoozed } from '../../core/lists';
 import { soonestRings } from '../../core/plan';
+import BrowserNote from '../components/BrowserNote';
 import Button from '../components/Button';
 import CardList from '../components/CardList';
-import DeviceNotes from '../components/DeviceNotes';
 import Notice from '../components/Notice';
+import QuietLine from '../components/QuietLine';
 import Screen from '../components/Screen';
 import ScreenTitle from '../components/ScreenTitle';
 import Toolbar from '../components/Toolbar';
-import UpcomingRow from '../components/UpcomingRow';
 import Warnings from '../components/Warnings';
 import { useFormats } from '../contexts/FormatContext';
-import { useSay } from '../contexts/MessageContext';
-import { useRuntime, useSnapshot } from '../contexts/RuntimeContext';
+import { useSnapshot, useSyncStatus } from '../contexts/RuntimeContext';
 import useAddTodo from '../hooks/useAddTodo';
 import useCompletedRows from '../hooks/useCompletedRows';
+import useUpcomingRows from '../hooks/useUpcomingRows';
+
+const CLOUD_UNAVAILABLE = 'Cloud unavailable — changes saved on this device only';
 
 export default function Today() {
   const navigation = useNavigation();
-  const { store } = useRuntime();
   const formats = useFormats();
-  const { say, fail } = useSay();
-  const { now, active, upcoming, completedToday, completionsOf, device } = useSnapshot();
+  const snapshot = useSnapshot();
+  const cloudUnavailable = useSyncStatus() === 'unavailable';
+  const { now, active, completedToday, completionsOf, device } = snapshot;
   const completed = useCompletedRows(completedToday, now, 'completed-row');
+  const upcoming = useUpcomingRows(snapshot, completed.returningIds);
   const addButton = <Button label="Add" icon="plus" onPress={useAddTodo()} />;
-
-  const open = useCallback((todoId) => navigation.navigate('Editor', { todoId }), [navigation]);
-  const tick = useCallback(
-    (todo) => store.tick(todo.id, todo.ringFor).then((id) => say('Marked as done', id), fail),
-    [store, say, fail]
-  );
 
   const [next] = soonestRings(active, completionsOf, 1);
   const nextAlarm = next && `Next alarm ${formats.when(next.fireMs, now.ms)}`;
-  const isEmpty = upcoming.length === 0 && completed.listed.length === 0;
-  const upcomingSection = {
-    key: 'upcoming',
-    title: 'Upcoming',
-    note: upcoming.length === 0 && ['Nothing more today', nextAlarm].filter(Boolean).join('. '),
-    data: upcoming,
-    renderItem: ({ item }) => (
-      <UpcomingRow
-        todo={item}
-        time={formats.when(item.fireMs, now.ms)}
-        snoozed={isSnoozed(item, now)}
-        onOpen={open}
-        onTick={tick}
-      />
-    ),
-  };
-  const completedSection = {
-    key: 'completed',
-    title: 'Completed',
-    hint: !device.hasUndone && 'Swipe left to undo',
-    data: completed.listed,
-    renderItem: completed.renderItem,
-  };
-  const sections =
-    completed.listed.length > 0 ? [upcomingSection, completedSection] : [upcomingSection];
+  const nothingMore = ['Nothing more today', nextAlarm].filter(Boolean).join('. ');
+  const isEmpty = upcoming.data.length === 0 && completed.listed.length === 0;
+  const sections = [
+    !isEmpty && {
+      key: 'upcoming',
+      title: 'Upcoming',
+      note: upcoming.data.length === 0 && nothingMore,
+      ...upcoming,
+    },
+    completed.listed.length > 0 && {
+      key: 'completed',
+      title: 'Completed',
+      hint: !device.hasUndone && 'Swipe left to undo',
+      data: completed.listed,
+      renderItem: completed.renderItem,
+    },
+  ].filter(Boolean);
 
   return (
     <Screen
@@ -75,16 +62,18 @@ export default function Today() {
       }
       footer={
         <>
-          <DeviceNotes />
+          <BrowserNote />
           {!isEmpty && addButton}
         </>
       }
     >
       <CardList
-        sections={isEmpty ? [] : sections}
+        sections={sections}
         header={
           <>
-            <ScreenTitle title="Today" subtitle={formats.longDate(now.ms)} />
+            <ScreenTitle title="Today" subtitle={formats.longDate(now.ms)}>
+              {cloudUnavailable && <QuietLine icon="cloud-off-outline" text={CLOUD_UNAVAILABLE} />}
+            </ScreenTitle>
             <Warnings />
           </>
         }

@@ -2,10 +2,12 @@ import { preload } from 'expo-audio';
 import { FALLBACK_SOUND_ID } from '../../core/sounds';
 import SOUND_FILES from '../constants/soundFiles';
 
-// expo-audio drops the promise from play(), which rejects when autoplay is blocked or the ring is
-// answered first. The ringer deals with both.
+// expo-audio drops the promise from play(), which rejects when autoplay is blocked, the ring is
+// answered first or the file fails to load. Each of those is dealt with where the sound starts.
+const PLAY_REJECTIONS = ['NotAllowedError', 'AbortError', 'NotSupportedError'];
+
 function hidePlayRejection(event) {
-  if (['NotAllowedError', 'AbortError'].includes(event.reason?.name)) event.preventDefault();
+  if (PLAY_REJECTIONS.includes(event.reason?.name)) event.preventDefault();
 }
 
 /** Fetches the next ring's sound and the fallback early, so a ring needs no connection. */

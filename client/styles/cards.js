@@ -4,7 +4,8 @@ import { CARD_RADIUS, GUTTER, TOUCH_TARGET } from '../constants/layout';
 export default (theme) =>
   StyleSheet.create({
     // Room at the end for the message bar.
-    list: { flexGrow: 1, paddingBottom: 72 },
+    list: { paddingBottom: 72 },
+    emptyList: { flexGrow: 1 },
     sectionHeading: {
       alignItems: 'baseline',
       columnGap: 12,
@@ -32,6 +33,7 @@ export default (theme) =>
       borderRadius: TOUCH_TARGET,
       borderWidth: 2,
       paddingHorizontal: 0,
+      paddingVertical: 0,
     },
     doneMark: { marginLeft: -10, marginRight: 22 },
     muted: { color: theme.mutedText },

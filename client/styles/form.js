@@ -4,7 +4,8 @@ import { BUTTON_RADIUS, GUTTER, TOUCH_TARGET } from '../constants/layout';
 export const fieldStyle = (theme) => ({
   backgroundColor: theme.bar,
   borderRadius: BUTTON_RADIUS,
-  borderWidth: 0,
+  borderColor: theme.line,
+  borderWidth: 1,
   color: theme.text,
   fontFamily: 'System',
   fontSize: 18,

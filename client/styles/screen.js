@@ -7,7 +7,7 @@ export default (theme) =>
     fill: { flex: 1 },
     grow: { flexGrow: 1 },
     toolbar: { alignItems: 'flex-start', minHeight: TOUCH_TARGET, paddingHorizontal: 10 },
-    titleBlock: { paddingBottom: 8, paddingHorizontal: GUTTER },
+    titleBlock: { gap: 4, paddingBottom: 8, paddingHorizontal: GUTTER },
     padded: { gap: 16, padding: GUTTER },
     footer: { gap: 6, paddingBottom: 12, paddingHorizontal: GUTTER, paddingTop: 8 },
     centred: {
@@ -20,6 +20,9 @@ export default (theme) =>
     centredText: { textAlign: 'center' },
     wide: { alignSelf: 'stretch', gap: 8 },
     emblem: { backgroundColor: theme.accentWash, borderRadius: 60, padding: 24 },
+    // The default line is too short for descenders in a browser.
+    tabLabel: { flexShrink: 0, fontFamily: 'System', fontSize: 12, lineHeight: 14 },
+    tabIcon: { height: 24 },
     sheetBar: {
       alignItems: 'center',
       backgroundColor: theme.bar,

@@ -1,0 +1,63 @@
+import { expect, test } from './testing/app.js';
+import { swipe } from './testing/gestures.js';
+
+test('acceptance check 1: a first to-do rings until stopped, and a swipe brings it back', async ({
+  app,
+  page,
+}) => {
+  const reload = async () => {
+    await page.reload();
+    await page.mouse.click(5, 5);
+  };
+
+  await app.open({ welcomed: false });
+  await app.button('Allow alarms').click();
+  await expect(page.getByText('Nothing to do yet')).toBeVisible();
+  await app.add({ title: 'Take pills', time: '08:01' });
+  await reload();
+  await expect(app.upcoming('Take pills')).toContainText('8:01 AM');
+  await expect(app.alarm).toBeHidden();
+
+  await app.skipTo('2031-03-03T08:01');
+  await expect(app.alarm).toContainText('Take pills');
+  expect(await app.alarm.boundingBox()).toEqual({ x: 0, y: 0, width: 390, height: 844 });
+  await app.expectSound(1);
+
+  await app.skipTo('2031-03-03T08:31');
+  await expect(app.alarm).toContainText('Ringing for 30:0');
+  await app.expectSound(1);
+  await reload();
+  await app.expectSound(1);
+
+  await app.answer('Stop');
+  await app.expectSound(0);
+  await expect(app.completed('Take pills')).toBeVisible();
+  await reload();
+  await expect(app.upcoming('Take pills')).toBeHidden();
+
+  await app.skipTo('2031-03-03T08:35');
+  await swipe(app.completed('Take pills'));
+  await expect(app.bar).toHaveText('Rings again at 8:36 AM');
+  await expect(app.completed('Take pills')).toBeHidden();
+  await reload();
+  await expect(app.upcoming('Take pills')).toBeVisible();
+  await expect(app.alarm).toBeHidden();
+
+  await page.clock.fastForward(60_000);
+  await expect(app.alarm).toContainText('Take pills');
+  await app.expectSound(1);
+});
+
+test('Today rolls over at midnight by itself', async ({ app, page }) => {
+  await app.open({ now: '2031-03-03T23:50' });
+  await app.add({ title: 'Early flight', date: '2031-03-04', time: '05:00' });
+  await app.add({ title: 'Pack', time: '23:58' });
+  await app.button('Mark done').click();
+  await expect(app.completed('Pack')).toBeVisible();
+  await expect(page.getByText('Next alarm Tue 5:00 AM')).toBeVisible();
+
+  await app.skipTo('2031-03-04T00:00');
+  await expect(app.upcoming('Early flight')).toBeVisible();
+  await expect(app.completed('Pack')).toBeHidden();
+  await expect(page.getByText('Tuesday, March 4')).toBeVisible();
+});

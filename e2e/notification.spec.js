@@ -1,0 +1,75 @@
+import { addTodo } from '../core/testing/fixtures.js';
+import { expect, test } from './testing/app.js';
+import { swipe } from './testing/gestures.js';
+
+test.use({ permissions: ['notifications'] });
+
+const shown = (page) =>
+  page.evaluate(async () => {
+    const all = await (await navigator.serviceWorker.ready).getNotifications();
+    return all.map(({ title, body, actions, data }) => ({
+      title,
+      body,
+      data,
+      action: actions[0].title,
+    }));
+  });
+
+async function stopPills(app) {
+  await app.open({ prepare: (device) => addTodo(device, 'Take pills', '2031-03-03T08:05') });
+  await expect.poll(() => shown(app.page)).toEqual([]);
+  await app.skipTo('2031-03-03T08:05');
+  await app.answer('Stop');
+  await expect.poll(() => shown(app.page)).toHaveLength(1);
+}
+
+test('acceptance check 2: Stop moves the to-do to Completed and posts "Marked as done"', async ({
+  app,
+  page,
+}) => {
+  await stopPills(app);
+  await expect(app.completed('Take pills')).toBeVisible();
+  expect(await shown(page)).toMatchObject([
+    { title: 'Marked as done', body: 'Take pills', action: 'Undo' },
+  ]);
+
+  await swipe(app.completed('Take pills'));
+  await expect.poll(() => shown(page)).toEqual([]);
+});
+
+test("acceptance check 3: the notification's Undo brings it back, to ring a minute later", async ({
+  app,
+  page,
+}) => {
+  await stopPills(app);
+  const [worker] = page.context().serviceWorkers();
+  await worker.evaluate(async () => {
+    const [notification] = await globalThis.registration.getNotifications();
+    const click = new globalThis.NotificationEvent('notificationclick', {
+      notification,
+      action: 'undo',
+    });
+    // Only the browser's own events may be waited on.
+    click.waitUntil = (work) => work.catch(() => {});
+    globalThis.dispatchEvent(click);
+  });
+  await expect(app.upcoming('Take pills')).toBeVisible();
+  await expect(app.alarm).toBeHidden();
+  await page.clock.fastForward(60_000);
+  await expect(app.alarm).toContainText('Take pills');
+});
+
+test('Undo with the app closed opens it and is applied once', async ({ app, page }) => {
+  await stopPills(app);
+  const [{ data }] = await shown(page);
+  const link = `${app.url}/?${new URLSearchParams(data)}`;
+  await page.goto(link);
+  await expect(app.upcoming('Take pills')).toBeVisible();
+
+  await app.button('Mark done').click();
+  await expect(app.completed('Take pills')).toBeVisible();
+  await page.goto(link);
+  await expect(page).toHaveURL(`${app.url}/`);
+  await expect(app.completed('Take pills')).toBeVisible();
+  await expect(app.upcoming()).toHaveCount(0);
+});

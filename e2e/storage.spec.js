@@ -1,0 +1,97 @@
+import { addStopped, addTodo } from '../core/testing/fixtures.js';
+import { expect, test } from './testing/app.js';
+import { swipe } from './testing/gestures.js';
+
+const withPills = (device) => addTodo(device, 'Take pills', '2031-03-03T08:05');
+
+test('a refused save is shown, keeps what was typed, and can be tried again', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await app.button('Add').click();
+  await app.fill({ title: 'Take pills' });
+  await app.refuseWrites();
+  await app.button('Save').click();
+  await expect(page.getByRole('alert')).toContainText("Couldn't save");
+  await expect(app.field('Title')).toHaveValue('Take pills');
+
+  await app.refuseWrites(false);
+  await app.button('Save').click();
+  await expect(app.upcoming('Take pills')).toHaveCount(1);
+});
+
+test('a refused tick or undo is shown and changes nothing on screen', async ({ app }) => {
+  await app.open({
+    async prepare(device) {
+      await addStopped(device, 'Feed the cat', '2031-03-03T07:00');
+      await withPills(device);
+    },
+  });
+  const place = await app.completed('Feed the cat').getByText('Feed the cat').boundingBox();
+  await app.refuseWrites();
+
+  await swipe(app.completed('Feed the cat'));
+  await expect(app.bar).toContainText("Couldn't save");
+  await app.button('Mark done').click();
+  await expect(app.upcoming()).toHaveText([/Take pills/]);
+  await expect.poll(() => app.completed().getByText('Feed the cat').boundingBox()).toEqual(place);
+});
+
+test('an answer that cannot be saved still silences, says so, and is saved later', async ({
+  app,
+  page,
+}) => {
+  await app.open({ prepare: withPills });
+  await app.refuseWrites();
+  await app.skipTo('2031-03-03T08:05');
+  await app.answer('10 min');
+  await expect(app.alarm).toBeHidden();
+  await app.expectSound(0);
+  await expect(app.bar).toContainText("Couldn't save your answer");
+
+  await app.skipTo('2031-03-03T08:16');
+  await app.answer('Stop');
+  await expect(page.getByRole('alert')).toContainText('free some storage');
+  await expect(app.completed()).toHaveCount(0);
+
+  await app.refuseWrites(false);
+  await page.clock.fastForward(60_000);
+  await expect(app.completed('Take pills')).toBeVisible();
+  await expect(page.getByRole('alert')).toBeHidden();
+});
+
+test('a damaged record is reported while the rest ring', async ({ app, page }) => {
+  await app.open({
+    async prepare(device) {
+      await withPills(device);
+      const { id } = await addTodo(device, 'Lost', '2031-03-03T08:02');
+      device.storage.data.set(`record:${id}`, '{"v":1,"record":{"kind":"to');
+    },
+  });
+  await expect(page.getByRole('alert')).toContainText('1 damaged record was set aside');
+  await app.button('Dismiss').click();
+  await expect(page.getByRole('alert')).toBeHidden();
+  await app.skipTo('2031-03-03T08:05');
+  await expect(app.alarm).toContainText('Take pills');
+});
+
+test('storage that cannot be read is reported, and a retry loads everything', async ({
+  app,
+  page,
+}) => {
+  await page.addInitScript(() => {
+    const { key } = Storage.prototype;
+    Storage.prototype.key = function failing(index) {
+      if (!window.storageIsBack) throw new Error('Unreadable');
+      return key.call(this, index);
+    };
+  });
+  await app.open({ prepare: withPills });
+  await expect(page.getByText("Couldn't read your to-dos")).toBeVisible();
+  await page.evaluate(() => {
+    window.storageIsBack = true;
+  });
+  await app.button('Try again').click();
+  await expect(app.upcoming('Take pills')).toBeVisible();
+});
