@@ -1,0 +1,185 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { STOP } from './answers.js';
+import { MAX_ACTIVE_TODOS } from './editing.js';
+import { soonestRings } from './plan.js';
+import { startDevice } from './testing/device.js';
+import { addStopped, addTodo, DAILY, titles } from './testing/fixtures.js';
+import { toWall } from './time.js';
+
+process.env.TZ = 'America/New_York';
+const now = '2031-03-03T07:00';
+const undoLatest = (device) => device.store.undo(device.view().readHistory()[0].id);
+
+describe('saving', () => {
+  test('a title is counted in code points', async () => {
+    const device = await startDevice({ now });
+    assert.equal((await addTodo(device, '💊'.repeat(200), '2031-03-03T08:00')).title.length, 400);
+    for (const [title, message] of [
+      ['💊'.repeat(201), 'Keep the title to 200 characters'],
+      ['x'.repeat(5e6), 'Keep the title to 200 characters'],
+      ['\u3000\u200b\n', 'Enter a title'],
+    ]) {
+      await assert.rejects(addTodo(device, title, '2031-03-03T08:00'), { message });
+    }
+  });
+
+  test('a date that does not exist is refused', async () => {
+    const device = await startDevice({ now });
+    for (const dueAt of ['2031-02-29T08:00', '2031-03-03T24:00', '0031-03-03T08:00', 'T08:00']) {
+      await assert.rejects(addTodo(device, 'Call', dueAt), { reason: 'date' });
+    }
+  });
+
+  test('the 2,001st active to-do is refused, and finishing one makes room', async () => {
+    const device = await startDevice({ now });
+    const { id, record, ringFor } = await addTodo(device, 'Call', '2031-03-03T08:00');
+    const copies = Array.from({ length: MAX_ACTIVE_TODOS - 1 }, (_, n) => ({
+      ...record,
+      id: `${n}`,
+    }));
+    await device.store.transact(({ repository }) => repository.put(copies));
+    await assert.rejects(addTodo(device, 'More', '2031-03-03T09:00'), /2,000 active to-dos/);
+    await device.store.tick(id, ringFor);
+    await addTodo(device, 'More', '2031-03-03T09:00');
+    await undoLatest(device);
+    assert.equal(device.view().active.length, MAX_ACTIVE_TODOS + 1);
+  });
+
+  test('an unknown sound rings with the default, and never in silence', async () => {
+    const device = await startDevice({ now });
+    await addTodo(device, 'Call', '2031-03-03T06:00', { soundId: 'from_a_later_version' });
+    await device.store.changeSettings({ defaultSoundId: 'harp' });
+    assert.equal(device.view().ringing[0].soundId, 'harp');
+    await device.store.changeSettings({ defaultSoundId: 'vibrate' });
+    assert.equal(device.view().ringing[0].soundId, 'sunrise');
+  });
+});
+
+describe('answering', () => {
+  test('the ring is gone in the same call, however slow storage is', async () => {
+    const device = await startDevice({ now });
+    await addTodo(device, 'Call', '2031-03-03T06:00');
+    device.storage.multiSet = () => new Promise(() => {});
+    device.store.answer(device.view().ringing[0], STOP);
+    assert.deepEqual(device.view().ringing, []);
+  });
+
+  test('an answer that the system side fails to take is saved all the same', async () => {
+    const device = await startDevice({ now });
+    await addTodo(device, 'Call', '2031-03-03T06:00');
+    device.alarm.answer = () => Promise.reject(new Error('The bridge is down'));
+    await device.answer('Call', STOP);
+    await device.restart();
+    assert.deepEqual(titles(device.view().completedToday), ['Call']);
+  });
+
+  test('a Stop that is handed over again after its undo changes nothing', async () => {
+    const device = await startDevice({ now });
+    const { id } = await addTodo(device, 'Call', '2031-03-03T06:00');
+    await device.alarm.answer(id, '2031-03-03T06:00', STOP);
+    const [stop] = await device.alarm.readEvents();
+    await device.setClock('2031-03-03T07:05');
+    await undoLatest(device);
+    device.alarm.readEvents = async () => [{ ...stop, id: 'another' }];
+    await device.store.refresh();
+    assert.deepEqual(titles(device.view().upcoming), ['Call']);
+  });
+
+  test('a plan that cannot be sent shows as a problem until one gets through', async () => {
+    const device = await startDevice({ now });
+    const { setPlan } = device.alarm;
+    device.alarm.setPlan = () => Promise.reject(new Error('The bridge is down'));
+    await addTodo(device, 'Call', '2031-03-03T08:00');
+    assert.deepEqual(device.view().alarm.problems, ['planRefused']);
+    device.alarm.setPlan = setPlan;
+    await device.store.advance();
+    assert.deepEqual(device.view().alarm.problems, []);
+  });
+
+  test('half an emoji in a title does not reach the plan', async () => {
+    const device = await startDevice({ now });
+    let title;
+    device.alarm.setPlan = async ({ alarms }) => {
+      [{ title }] = alarms;
+      return true;
+    };
+    await addTodo(device, '💊 \ud83d', '2031-03-03T08:00');
+    assert.equal(title, '💊 \ufffd');
+  });
+
+  test('a ring that the system opened for an undone occurrence goes on when the app wakes', async () => {
+    const device = await startDevice({ now });
+    const { id } = await addStopped(device, 'Pills', '2031-03-03T08:00', DAILY);
+    await undoLatest(device);
+    const status = await device.alarm.getStatus();
+    const ringing = [{ todoId: id, occurrenceAt: '2031-03-03T08:00' }];
+    device.alarm.getStatus = async () => ({ ...status, ringing });
+    await device.store.refresh();
+    assert.deepEqual(titles(device.view().ringing), ['Pills']);
+  });
+});
+
+describe('"Marked as done"', () => {
+  test('a Stop posts it, a tick does not, and undo or delete withdraws it', async () => {
+    const device = await startDevice({ now });
+    const shown = () => [...device.notifier.shown.values()].map(({ body }) => body);
+    const ticked = await addTodo(device, 'Ticked', '2031-03-03T20:00');
+    await device.store.tick(ticked.id, ticked.ringFor);
+    const daily = await addStopped(device, 'Daily', '2031-03-03T08:00', DAILY);
+    await addStopped(device, 'Call', '2031-03-03T09:00');
+    assert.deepEqual(shown(), ['Daily', 'Call']);
+    await undoLatest(device);
+    assert.deepEqual(shown(), ['Daily']);
+    await device.store.remove(daily.id);
+    assert.deepEqual(shown(), []);
+  });
+
+  test('its Undo is applied once, even after a restart and another Stop', async () => {
+    const device = await startDevice({ now });
+    await addStopped(device, 'Call', '2031-03-03T08:00');
+    const [{ data }] = device.notifier.shown.values();
+    assert.equal((await device.store.undoFromNotification(data)).todo.status, 'active');
+    await device.setClock('2031-03-03T08:01');
+    await device.answer('Call', STOP);
+    await device.restart();
+    assert.equal(await device.store.undoFromNotification(data), null);
+    assert.deepEqual(titles(device.view().completedToday), ['Call']);
+  });
+});
+
+test('an undo that changes nothing says why', async () => {
+  const device = await startDevice({ now });
+  const deleted = await addStopped(device, 'Deleted', '2031-03-03T08:00', DAILY);
+  await addStopped(device, 'Twice', '2031-03-03T09:00');
+  await addStopped(device, 'Late', '2031-03-03T10:00');
+  const [late, twice, ofDeleted] = device.view().readHistory();
+  await device.store.remove(deleted.id);
+  await device.store.undo(twice.id);
+  await assert.rejects(device.store.undo(twice.id), /already undone/);
+  await assert.rejects(device.store.undo(ofDeleted.id), /was deleted/);
+  await device.setClock('2031-03-10T11:01');
+  await assert.rejects(device.store.undo(late.id), /7 days/);
+});
+
+test('the soonest rings interleave repeats and leave out what is ticked', async () => {
+  const device = await startDevice({ now });
+  const daily = await addTodo(device, 'Daily', '2031-03-03T08:00', DAILY);
+  await addTodo(device, 'Once', '2031-03-05T07:00');
+  await addTodo(device, 'Weekly', '2031-03-03T09:00', { repeatKind: 'weekly', weekdays: [2, 4] });
+  await device.store.tick(daily.id, daily.ringFor);
+  const { active, completionsOf } = device.view();
+  assert.deepEqual(
+    soonestRings(active, completionsOf, 6).map(
+      ({ todo, fireMs }) => `${toWall(fireMs)} ${todo.title}`
+    ),
+    [
+      '2031-03-04T08:00 Daily',
+      '2031-03-04T09:00 Weekly',
+      '2031-03-05T07:00 Once',
+      '2031-03-05T08:00 Daily',
+      '2031-03-06T08:00 Daily',
+      '2031-03-06T09:00 Weekly',
+    ]
+  );
+});
