@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { createNotifier, DONE_CATEGORY, UNDO_ACTION } from '../../core/notifier';
 import readUndoLink from './undoLink';
 
@@ -14,11 +14,13 @@ export async function prepareNotifications() {
       shouldSetBadge: false,
     }),
   });
-  await Notifications.setNotificationChannelAsync(DONE_CATEGORY, {
-    name: 'Marked as done',
-    importance: Notifications.AndroidImportance.DEFAULT,
-    sound: null,
-  });
+  if (Platform.OS === 'android') {
+    await Notifications.setNotificationChannelAsync(DONE_CATEGORY, {
+      name: 'Marked as done',
+      importance: Notifications.AndroidImportance.DEFAULT,
+      sound: null,
+    });
+  }
   await Notifications.setNotificationCategoryAsync(DONE_CATEGORY, [
     // A background action reaches no listener once iOS has ended the app.
     { identifier: UNDO_ACTION, buttonTitle: 'Undo', options: { opensAppToForeground: true } },

@@ -1,0 +1,35 @@
+/** expo-audio's players. As on a phone, a released player throws at any further call. */
+import createEmitter from './emitter';
+
+export default function createSpeaker() {
+  const players = [];
+
+  function createAudioPlayer(source) {
+    const events = createEmitter();
+    const player = { source, paused: true, released: false, ...events };
+    const sets = (fields) => () => {
+      if (player.released) throw new Error('This player has been released');
+      Object.assign(player, fields);
+    };
+    players.push(player);
+    return Object.assign(player, {
+      play: sets({ paused: false }),
+      pause: sets({ paused: true }),
+      remove: sets({}),
+      release: sets({ released: true }),
+    });
+  }
+
+  const speaker = {
+    players,
+    mode: null,
+    playing: () => players.filter(({ paused }) => !paused),
+    module: {
+      createAudioPlayer,
+      async setAudioModeAsync(mode) {
+        speaker.mode = mode;
+      },
+    },
+  };
+  return speaker;
+}

@@ -1,0 +1,111 @@
+/** The system side of docs/alarm-contract.md, for one-off to-dos. It outlives the app. */
+import { randomUUID } from 'node:crypto';
+import { answerEvent, STOP } from '../../core/answers';
+import { readNow } from '../../core/time';
+import createEmitter from './emitter';
+
+const ringMs = (alarm) => Date.parse(alarm.snoozedUntil ?? alarm.occurrenceAt);
+
+export default function createSystemAlarm(notifications) {
+  const events = createEmitter();
+  let timer;
+
+  const system = {
+    plan: { morningTime: null, alarms: [] },
+    plansReceived: 0,
+    journal: [],
+    permission: 'granted',
+    /** What the owner picks in the permission prompt, which shows only once. */
+    promptAnswer: 'granted',
+    /** Problems other than those that follow from the fields here. */
+    problems: [],
+    /** How many alarms the system takes. It keeps the soonest. */
+    limit: Infinity,
+    /** The system has dropped or muted what is ringing, and tells nobody. */
+    muted: false,
+    testAt: null,
+    /** Minutes by which the phone's zone is east of the one that JavaScript started in. */
+    travelled: 0,
+    settingsOpened: [],
+  };
+
+  const inOrder = () => [...system.plan.alarms].sort((a, b) => ringMs(a) - ringMs(b));
+  const armed = () => (system.permission === 'granted' ? inOrder().slice(0, system.limit) : []);
+  const isDue = (alarm) => ringMs(alarm) <= Date.now();
+  system.isSounding = () =>
+    !system.muted && (armed().some(isDue) || Date.parse(system.testAt) <= Date.now());
+
+  function arm() {
+    clearTimeout(timer);
+    const times = [...armed().map(ringMs), Date.parse(system.testAt)];
+    const next = Math.min(...times.filter((ms) => ms > Date.now()));
+    if (next === Infinity) return;
+    timer = setTimeout(() => {
+      if (!system.muted) events.emit('onChange');
+      arm();
+    }, next - Date.now());
+  }
+
+  function record(alarm, choice) {
+    const { alarms, morningTime } = system.plan;
+    const answer = { ...alarm, id: randomUUID(), choice, morningTime };
+    const event = answerEvent(answer, readNow(Date.now()));
+    system.journal.push(event);
+    system.plan.alarms = alarms.filter((each) => each !== alarm);
+    if (choice !== STOP) system.plan.alarms.push({ ...alarm, snoozedUntil: event.snoozedUntil });
+    arm();
+    return event;
+  }
+
+  /** An answer on the system's own screen. A suspended app does not hear of it. */
+  system.answer = (choice, { heard = true } = {}) => {
+    const alarm = inOrder().find(isDue);
+    const event = record(alarm, choice);
+    if (choice === STOP) notifications.postFromSystem(event, alarm.title);
+    if (heard) events.emit('onChange');
+  };
+
+  system.bridge = {
+    addListener: events.addListener,
+    async setPlan(json, lastEventId) {
+      system.plansReceived += 1;
+      if (system.journal.length > 0 && system.journal.at(-1).id !== lastEventId) return false;
+      system.plan = JSON.parse(json);
+      system.journal = [];
+      arm();
+      return true;
+    },
+    readEvents: async () => JSON.stringify(system.journal),
+    async answer(todoId, occurrenceAt, choice) {
+      if (todoId === 'test') system.testAt = null;
+      const alarm = system.plan.alarms.find((each) => each.todoId === todoId);
+      if (alarm?.occurrenceAt === occurrenceAt) record(alarm, choice);
+      events.emit('onChange');
+    },
+    getStatus: async () =>
+      JSON.stringify({
+        ringing: inOrder()
+          .filter(isDue)
+          .map(({ todoId, occurrenceAt }) => ({ todoId, occurrenceAt })),
+        sounding: system.isSounding(),
+        testAt: system.testAt,
+        problems: [
+          system.permission !== 'granted' && 'alarms',
+          notifications.permission !== 'granted' && 'notifications',
+          system.plan.alarms.length > system.limit && 'planRefused',
+          ...system.problems,
+        ].filter(Boolean),
+        zoneOffsetMinutes: system.travelled - new Date().getTimezoneOffset(),
+      }),
+    async requestPermission() {
+      if (system.permission === 'undetermined') system.permission = system.promptAnswer;
+      arm();
+    },
+    openSettings: async (problem) => system.settingsOpened.push(problem),
+    async testAlarm() {
+      system.testAt = new Date(Date.now() + 10_000).toISOString();
+      arm();
+    },
+  };
+  return system;
+}
