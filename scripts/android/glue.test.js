@@ -1,6 +1,6 @@
 /** No compiler sees the glue, so these check that every name in it leads somewhere. */
 import assert from 'node:assert/strict';
-import { existsSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import { XMLValidator } from 'fast-xml-parser';
@@ -21,6 +21,8 @@ const xml = filesIn(MAIN, '.xml')
   .map((file) => read(file))
   .join('\n');
 const manifest = read(MAIN, 'AndroidManifest.xml');
+const numberNamed = (name) =>
+  Number(kotlin.match(new RegExp(`const val ${name} = ([\\d_]+)`))[1].replaceAll('_', ''));
 
 test('the XML is well formed', () => {
   for (const file of filesIn(MAIN, '.xml'))
@@ -109,10 +111,27 @@ test("the alarm screen has the app's colours", () => {
   }
 });
 
-test('Gradle packs a file for every sound', () => {
+test('the alarm screen drops its emblem for the same titles as the app does', () => {
+  const [limit] = captures(read(ROOT, 'client/screens/Alarm.js'), /const LONG_TITLE = (\d+)/g);
+  assert.equal(numberNamed('LONG_TITLE'), Number(limit));
+});
+
+test('Gradle packs every sound, in the form that the player takes for granted', () => {
   const [folder] = captures(read(MODULE, 'android/build.gradle'), /assets\.srcDir '(.+)'/g);
-  for (const id of SOUND_IDS)
-    assert.ok(existsSync(path.join(MODULE, 'android', folder, `${id}.wav`)), id);
+  const [rate, header, frame] = ['SAMPLE_RATE', 'HEADER_BYTES', 'FRAME_BYTES'].map(numberNamed);
+  for (const id of SOUND_IDS) {
+    const wav = readFileSync(path.join(MODULE, 'android', folder, `${id}.wav`));
+    const [encoding, channels, frameBytes, bits] = [20, 22, 32, 34].map((at) =>
+      wav.readUInt16LE(at)
+    );
+    assert.deepEqual(
+      { encoding, channels, frameBytes, bits, rate: wav.readUInt32LE(24) },
+      { encoding: 1, channels: 1, frameBytes: frame, bits: 16, rate },
+      id
+    );
+    assert.equal(wav.toString('latin1', header - 8, header - 4), 'data', id);
+    assert.equal(wav.readUInt32LE(header - 4), wav.length - header, id);
+  }
 });
 
 test("the Kotlin uses the same ids as JavaScript's rules", () => {

@@ -34,8 +34,24 @@ describeEngine('a ring', (jvm) => {
     await phone.tap(call, 'stop');
     assert.equal(phone.seen.effects[0], 'stopSound');
     assert.deepEqual(outputOf(phone), QUIET);
-    const { display, armedAt, spareAt } = phone.device;
-    assert.deepEqual([display, armedAt, spareAt], [null, null, null]);
+    const { display, armedAt, spareAt, repeatingAt } = phone.device;
+    assert.deepEqual([display, armedAt, spareAt, repeatingAt], [null, null, null, null]);
+  });
+
+  it('comes late, not never, when the system drops both exact alarms', async () => {
+    const phone = await phoneWith(jvm(), call);
+    phone.kill();
+    Object.assign(phone.device, { armedAt: null, spareAt: null });
+    await phone.waitUntil(utc('08:02'));
+    assert.deepEqual(outputOf(phone), RINGING);
+  });
+
+  it('comes back at once when the system restarts its service but then refuses it', async () => {
+    const phone = await ringingPhone(jvm(), call);
+    phone.kill();
+    phone.device.serviceAllowed = false;
+    await phone.call('serviceLost');
+    assert.deepEqual(outputOf(phone), ['gong', true, null, true]);
   });
 
   it('comes back after a kill, a lost service and a reboot', async () => {
@@ -71,7 +87,7 @@ describeEngine('a ring', (jvm) => {
     await phone.bridge.setPlan(planOf(call, oneOff('later', '12:00')), null);
     assert.deepEqual(phone.seen.effects, ['write', 'written']);
     await phone.waitUntil(utc('08:00:30'));
-    assert.deepEqual(phone.seen.effects, ['arm', 'arm', 'show', 'vibrate']);
+    assert.deepEqual(phone.seen.effects, ['arm', 'arm', 'arm', 'show', 'vibrate']);
   });
 
   it('sounds without the service when that is refused, and keeps asking', async () => {

@@ -4,18 +4,18 @@ export class Killed extends Error {}
 
 // What goes when the process dies. The system alarm, the volume and the file stay.
 const NO_PROCESS = { awake: false, service: null, playing: null, vibrating: false, display: null };
+const NO_ALARMS = { armedAt: null, spareAt: null, repeatingAt: null };
 const MAX_WAKES = 100_000;
 
 export function createPhone(jvm, { now, zone }) {
   /** Tests read and set these fields; FakeDevice.kt does the same from the engine's side. */
   const device = {
     ...NO_PROCESS,
+    ...NO_ALARMS,
     now,
     zone,
     uptime: 0,
     file: jvm.newFile(),
-    armedAt: null,
-    spareAt: null,
     volume: 4,
     inCall: false,
     doNotDisturb: false,
@@ -87,7 +87,7 @@ export function createPhone(jvm, { now, zone }) {
    */
   async function waitUntil(time) {
     for (let wakes = 0; ; wakes += 1) {
-      const [alarm] = ['armedAt', 'spareAt']
+      const [alarm] = Object.keys(NO_ALARMS)
         .filter((name) => Date.parse(device[name]) <= time)
         .sort((a, b) => Date.parse(device[a]) - Date.parse(device[b]));
       if (!alarm) break;
@@ -116,12 +116,7 @@ export function createPhone(jvm, { now, zone }) {
     /** Restarts the phone, which is off for this many milliseconds. */
     async reboot(downtime = 0) {
       kill();
-      Object.assign(device, {
-        armedAt: null,
-        spareAt: null,
-        uptime: 0,
-        now: device.now + downtime,
-      });
+      Object.assign(device, NO_ALARMS, { uptime: 0, now: device.now + downtime });
       await call('wake');
     },
 
