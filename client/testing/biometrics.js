@@ -1,5 +1,6 @@
 /** The native module under expo-local-authentication. A prompt stays up until it is settled. */
-const isAndroid = process.env.EXPO_OS === 'android';
+import { isAndroid } from './platform';
+
 const LEVELS = { none: 0, passcode: 1, biometric: 3 };
 
 export default function createBiometrics(setAppState) {

@@ -1,12 +1,12 @@
 /** The native modules under expo-notifications, whose own JavaScript runs as it is. */
 import createEmitter from './emitter';
+import { isAndroid } from './platform';
 
-const isAndroid = process.env.EXPO_OS === 'android';
-
-export default function createNotificationCentre(openLink) {
+export default function createNotificationCentre({ openLink, isInFront }) {
   const events = createEmitter();
   const channels = new Set();
   const categories = new Map();
+  const arriving = new Map();
   let lastResponse = null;
 
   const centre = {
@@ -42,12 +42,28 @@ export default function createNotificationCentre(openLink) {
     },
   };
 
+  /** An app that is in front is asked first, and with no reply the notification stays hidden. */
+  function present(request) {
+    const id = request.identifier;
+    (isInFront() ? arriving : centre.shown).set(id, request);
+    if (isInFront()) events.emit('onHandleNotification', { id, notification: { request } });
+  }
+
+  // The name is the mark of a module that is its own emitter.
+  const emitting = (name) => ({ __expo_module_name__: name, ...events });
+
   centre.modules = {
+    ExpoNotificationsHandlerModule: {
+      ...emitting('ExpoNotificationsHandlerModule'),
+      async handleNotificationAsync(id, { shouldShowBanner, shouldShowList }) {
+        if (shouldShowBanner && shouldShowList) centre.shown.set(id, arriving.get(id));
+      },
+    },
     ExpoNotificationScheduler: {
       async scheduleNotificationAsync(identifier, content, trigger) {
         const immediate = isAndroid ? channels.has(trigger.channelId) : trigger === null;
         if (!immediate) throw new Error(`Unexpected trigger ${JSON.stringify(trigger)}`);
-        if (centre.permission === 'granted') centre.shown.set(identifier, { identifier, content });
+        if (centre.permission === 'granted') present({ identifier, content });
         return identifier;
       },
     },
@@ -66,10 +82,7 @@ export default function createNotificationCentre(openLink) {
       },
     },
     ExpoNotificationsEmitter: {
-      // The mark of a module that is its own emitter.
-      __expo_module_name__: 'ExpoNotificationsEmitter',
-      addListener: events.addListener,
-      emit: events.emit,
+      ...emitting('ExpoNotificationsEmitter'),
       getLastNotificationResponse: () => lastResponse,
       clearLastNotificationResponse() {
         lastResponse = null;

@@ -32,7 +32,10 @@ export function resetPhone() {
     else phone.initialUrl = url;
   }
 
-  const notifications = createNotificationCentre(openLink);
+  const notifications = createNotificationCentre({
+    openLink,
+    isInFront: () => phone.appState === 'active',
+  });
   Object.assign(phone, {
     events,
     running: false,

@@ -3,6 +3,13 @@ import createEmitter from './emitter';
 
 export default function createSpeaker() {
   const players = [];
+  const speaker = {
+    players,
+    mode: null,
+    /** During a phone call iOS keeps the audio session, and play() throws. */
+    busy: false,
+    playing: () => players.filter(({ paused }) => !paused),
+  };
 
   function createAudioPlayer(source) {
     const events = createEmitter();
@@ -13,22 +20,20 @@ export default function createSpeaker() {
     };
     players.push(player);
     return Object.assign(player, {
-      play: sets({ paused: false }),
+      play() {
+        if (speaker.busy) throw new Error('Session activation failed');
+        sets({ paused: false })();
+      },
       pause: sets({ paused: true }),
       remove: sets({}),
       release: sets({ released: true }),
     });
   }
 
-  const speaker = {
-    players,
-    mode: null,
-    playing: () => players.filter(({ paused }) => !paused),
-    module: {
-      createAudioPlayer,
-      async setAudioModeAsync(mode) {
-        speaker.mode = mode;
-      },
+  speaker.module = {
+    createAudioPlayer,
+    async setAudioModeAsync(mode) {
+      speaker.mode = mode;
     },
   };
   return speaker;

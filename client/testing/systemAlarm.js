@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { answerEvent, STOP } from '../../core/answers';
 import { readNow } from '../../core/time';
 import createEmitter from './emitter';
+import { isAndroid } from './platform';
 
 const ringMs = (alarm) => Date.parse(alarm.snoozedUntil ?? alarm.occurrenceAt);
 
@@ -65,6 +66,12 @@ export default function createSystemAlarm(notifications) {
     if (heard) events.emit('onChange');
   };
 
+  /** A follow-up takes over from an alarm that was dropped. */
+  system.soundAgain = () => {
+    system.muted = false;
+    events.emit('onChange');
+  };
+
   system.bridge = {
     addListener: events.addListener,
     async setPlan(json, lastEventId) {
@@ -99,6 +106,8 @@ export default function createSystemAlarm(notifications) {
       }),
     async requestPermission() {
       if (system.permission === 'undetermined') system.permission = system.promptAnswer;
+      // Android has no prompt for it, only a page in Settings.
+      else if (isAndroid && system.permission === 'denied') system.settingsOpened.push('alarms');
       arm();
     },
     openSettings: async (problem) => system.settingsOpened.push(problem),
