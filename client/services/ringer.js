@@ -16,8 +16,11 @@ export default function startRinger(store, graceMs) {
   let current = null;
   let stop = () => {};
 
-  function follow(snapshot) {
-    const soundId = soundFor(snapshot);
+  // A phone plays the app's sound only in front, and would resume it on top of the system's alarm.
+  const isOutOfSight = () => graceMs > 0 && AppState.currentState === 'background';
+
+  function follow() {
+    const soundId = isOutOfSight() ? null : soundFor(store.getSnapshot());
     if (soundId === current) return;
     stop();
     current = soundId;
@@ -27,19 +30,17 @@ export default function startRinger(store, graceMs) {
     if (soundId === null) stop = () => {};
     else if (graceMs === 0) start();
     else {
-      const grace = setTimeout(() => {
-        // An answer on the lock screen can wake a phone's JavaScript with the app out of sight.
-        if (AppState.currentState === 'background') current = null;
-        else start();
-      }, graceMs);
+      const grace = setTimeout(start, graceMs);
       stop = () => clearTimeout(grace);
     }
   }
 
-  follow(store.getSnapshot());
+  follow();
   const unsubscribe = store.subscribe(follow);
+  const appState = AppState.addEventListener('change', follow);
   return () => {
     unsubscribe();
+    appState.remove();
     stop();
   };
 }

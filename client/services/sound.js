@@ -5,6 +5,14 @@ import { buzz } from './haptics';
 
 const PULSE_MS = 1000;
 
+function play(player) {
+  try {
+    player.play();
+  } catch {
+    // iOS throws while a call or another alarm holds the audio session. The next pulse tries again.
+  }
+}
+
 /** Loops a sound until stop() is called. One that fails to load gives way to the fallback. */
 function loop(soundId) {
   const player = createAudioPlayer(SOUND_FILES[soundId]);
@@ -13,16 +21,18 @@ function loop(soundId) {
     if (error && soundId !== FALLBACK_SOUND_ID) fallback ??= loop(FALLBACK_SOUND_ID);
   });
   player.loop = true;
-  player.play();
+  play(player);
   return {
     resume() {
       if (fallback) fallback.resume();
-      else if (player.paused) player.play();
+      else if (player.paused) play(player);
     },
     stop() {
       subscription.remove();
       player.pause();
+      // On a phone remove() only unlists the player, and release() frees its decoder.
       player.remove();
+      player.release();
       fallback?.stop();
     },
   };
