@@ -7,7 +7,8 @@ export default function Toggle({ label, value, onChange, disabled = false }) {
   const theme = useTheme();
   return (
     <Switch
-      aria-label={label}
+      // A phone's switch does not read aria-label.
+      accessibilityLabel={label}
       value={value}
       disabled={disabled}
       onValueChange={onChange}

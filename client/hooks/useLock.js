@@ -1,23 +1,31 @@
 import { useCallback, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 import { useSay } from '../contexts/MessageContext';
 import { useRuntime, useSnapshot } from '../contexts/RuntimeContext';
 import hideFromAppSwitcher from '../services/appSwitcher';
 import { authenticate, onLeaveAndReturn } from '../services/authentication';
 
+const ON_RETURN = { away: 'due', veiled: 'open' };
+const isInFront = () => AppState.currentState === 'active';
+
 /**
- * The biometric lock's state: 'open'; 'away', locked while the app is in the background; 'due', to
- * ask the owner; 'asked', so as not to ask again unbidden; or 'impossible', with no way to ask.
+ * The biometric lock's state: 'open'; 'veiled', covered until the app is in front again; 'away',
+ * locked while the app is in the background; 'due', to ask the owner; 'asked', so as not to ask
+ * again unbidden; or 'impossible', with no way to ask.
  */
 export default function useLock({ ringing }) {
   const { store } = useRuntime();
   const { fail } = useSay();
   const enabled = useSnapshot(({ device }) => device.lockEnabled);
-  const [state, setState] = useState(enabled ? 'due' : 'open');
+  const [state, setState] = useState(() => {
+    if (!enabled) return 'open';
+    return isInFront() ? 'due' : 'away';
+  });
 
   const ask = useCallback(async () => {
     setState('asked');
     const outcome = await authenticate();
-    if (outcome === 'passed') setState('open');
+    if (outcome === 'passed') setState(isInFront() ? 'open' : 'veiled');
     if (outcome === 'impossible') setState('impossible');
   }, []);
 
@@ -30,10 +38,12 @@ export default function useLock({ ringing }) {
     if (!enabled) return undefined;
     const stops = [
       hideFromAppSwitcher(),
-      onLeaveAndReturn(
-        () => setState('away'),
-        () => setState((current) => (current === 'away' ? 'due' : current))
-      ),
+      onLeaveAndReturn({
+        // iOS blurs only the app's first view for its switcher, and the Editor's sheet is another.
+        onGlance: () => setState((current) => (current === 'open' ? 'veiled' : current)),
+        onLeave: () => setState('away'),
+        onReturn: () => setState((current) => ON_RETURN[current] ?? current),
+      }),
     ];
     return () => stops.forEach((stop) => stop());
   }, [enabled]);

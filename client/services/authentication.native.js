@@ -3,7 +3,11 @@ import { AppState } from 'react-native';
 
 const NO_WAY_TO_CHECK = ['not_enrolled', 'passcode_not_set'];
 
+/** A prompt that hid the app has handed it back within this time of its result. */
+const HAND_BACK_MS = 2000;
+
 let prompting = false;
+let promptEndedMs = 0;
 
 /** A passcode alone is enough, which isEnrolledAsync() would miss. */
 export const canAuthenticate = async () =>
@@ -25,14 +29,28 @@ export async function authenticate() {
     return 'failed';
   } finally {
     prompting = false;
+    promptEndedMs = Date.now();
   }
 }
 
-/** The prompt itself moves the app out of the foreground, which does not count as leaving. */
-export function onLeaveAndReturn(onLeave, onReturn) {
+/**
+ * Android's passcode screen sends the app to the background, which counts as leaving only if the
+ * app stays there. `onGlance` is for iOS's app switcher and panels, which lie over a running app.
+ */
+export function onLeaveAndReturn({ onGlance, onLeave, onReturn }) {
+  let hiddenInPrompt = false;
   const events = AppState.addEventListener('change', (state) => {
-    if (state === 'background' && !prompting) onLeave();
-    if (state === 'active') onReturn();
+    if (state === 'inactive') onGlance();
+    if (state === 'background') {
+      hiddenInPrompt = prompting;
+      if (!prompting) onLeave();
+    }
+    if (state === 'active') {
+      if (hiddenInPrompt && !prompting && Date.now() - promptEndedMs > HAND_BACK_MS) onLeave();
+      hiddenInPrompt = false;
+      onReturn();
+    }
   });
+  if (AppState.currentState === 'active') onReturn();
   return () => events.remove();
 }
