@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { requestNotificationPermission } from './notifier';
 
 /** The system asks only once for these, so the settings page comes second. */
@@ -14,7 +15,8 @@ export async function requestPermissions({ alarm, store }) {
 
 /** Leads the owner to the fix for one of the alarm's problems. */
 export async function fixProblem({ alarm, store }, problem) {
-  await PROMPTS[problem]?.(alarm);
+  // Android's request for alarms is itself the settings page, which should open only once.
+  if (problem !== 'alarms' || Platform.OS !== 'android') await PROMPTS[problem]?.(alarm);
   await store.refresh();
   if (store.getSnapshot().alarm.problems.includes(problem)) await alarm.openSettings(problem);
 }
