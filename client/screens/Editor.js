@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { ScrollView, TextInput, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, TextInput, View } from 'react-native';
 import { REPEAT_KINDS } from '../../core/records';
 import { wallAt } from '../../core/time';
 import AppText from '../components/AppText';
@@ -26,6 +26,8 @@ import form from '../styles/form';
 import screen from '../styles/screen';
 
 const FIELDS = ['title', 'date', 'weekdays'];
+// An edge-to-edge Android window keeps its size under the keyboard. iOS insets the list itself.
+const KEYBOARD_ROOM = Platform.select({ android: 'padding' });
 const DISCARD = {
   title: 'Discard your changes?',
   text: 'They have not been saved.',
@@ -76,78 +78,80 @@ export default function Editor() {
   }
 
   return (
-    <Screen
-      header={
-        <SheetBar
-          title={todo ? 'Edit to-do' : 'New to-do'}
-          onCancel={close}
-          onSave={saveAndClose}
-        />
-      }
-    >
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="interactive"
-        automaticallyAdjustKeyboardInsets
+    <KeyboardAvoidingView behavior={KEYBOARD_ROOM} style={layout.fill}>
+      <Screen
+        header={
+          <SheetBar
+            title={todo ? 'Edit to-do' : 'New to-do'}
+            onCancel={close}
+            onSave={saveAndClose}
+          />
+        }
       >
-        {refusal && !FIELDS.includes(refusal.reason) && (
-          <AppText kind="error" role="alert" style={styles.row}>
-            {refusal.message}
-          </AppText>
-        )}
-        <FormRow label="Title" error={errorFor('title')}>
-          <TextInput
-            aria-label="Title"
-            autoFocus
-            placeholder="What must not slip?"
-            placeholderTextColor={theme.mutedText}
-            returnKeyType="done"
-            value={draft.title}
-            onChangeText={(title) => change({ title })}
-            style={[styles.field, styles.title]}
-          />
-        </FormRow>
-        <FormRow label={draft.repeatKind === 'none' ? 'Date' : 'Starts'} error={errorFor('date')}>
-          <DateField date={date} onChange={(to) => change({ dueAt: wallAt(to, time) })} />
-        </FormRow>
-        <FormRow label="Time">
-          <TimeFields time={time} onChange={(to) => change({ dueAt: wallAt(date, to) })} />
-        </FormRow>
-        <FormRow
-          label="Repeat"
-          error={errorFor('weekdays')}
-          below={
-            draft.repeatKind === 'weekly' && (
-              <WeekdayChips
-                weekdays={draft.weekdays}
-                onChange={(weekdays) => change({ weekdays })}
-              />
-            )
-          }
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="interactive"
+          automaticallyAdjustKeyboardInsets
         >
-          <Segments
-            label="Repeat"
-            values={REPEAT_KINDS}
-            selected={draft.repeatKind}
-            onChange={(repeatKind) => change({ repeatKind })}
-            style={styles.repeat}
-          />
-        </FormRow>
-        <FormRow label="Sound">
-          <SoundField soundId={draft.soundId} onChange={(soundId) => change({ soundId })} />
-        </FormRow>
-        <View style={layout.padded}>
-          <RingPreview draft={draft} todoId={todoId} />
-          {todo && (
-            <Button
-              kind="danger"
-              icon="trash-can-outline"
-              label="Delete"
-              onPress={async () => (await remove(todo)) && close()}
-            />
+          {refusal && !FIELDS.includes(refusal.reason) && (
+            <AppText kind="error" role="alert" style={styles.row}>
+              {refusal.message}
+            </AppText>
           )}
-        </View>
-      </ScrollView>
-    </Screen>
+          <FormRow label="Title" error={errorFor('title')}>
+            <TextInput
+              aria-label="Title"
+              autoFocus
+              placeholder="What must not slip?"
+              placeholderTextColor={theme.mutedText}
+              returnKeyType="done"
+              value={draft.title}
+              onChangeText={(title) => change({ title })}
+              style={[styles.field, styles.title]}
+            />
+          </FormRow>
+          <FormRow label={draft.repeatKind === 'none' ? 'Date' : 'Starts'} error={errorFor('date')}>
+            <DateField date={date} onChange={(to) => change({ dueAt: wallAt(to, time) })} />
+          </FormRow>
+          <FormRow label="Time">
+            <TimeFields time={time} onChange={(to) => change({ dueAt: wallAt(date, to) })} />
+          </FormRow>
+          <FormRow
+            label="Repeat"
+            error={errorFor('weekdays')}
+            below={
+              draft.repeatKind === 'weekly' && (
+                <WeekdayChips
+                  weekdays={draft.weekdays}
+                  onChange={(weekdays) => change({ weekdays })}
+                />
+              )
+            }
+          >
+            <Segments
+              label="Repeat"
+              values={REPEAT_KINDS}
+              selected={draft.repeatKind}
+              onChange={(repeatKind) => change({ repeatKind })}
+              style={styles.repeat}
+            />
+          </FormRow>
+          <FormRow label="Sound">
+            <SoundField soundId={draft.soundId} onChange={(soundId) => change({ soundId })} />
+          </FormRow>
+          <View style={layout.padded}>
+            <RingPreview draft={draft} todoId={todoId} />
+            {todo && (
+              <Button
+                kind="danger"
+                icon="trash-can-outline"
+                label="Delete"
+                onPress={async () => (await remove(todo)) && close()}
+              />
+            )}
+          </View>
+        </ScrollView>
+      </Screen>
+    </KeyboardAvoidingView>
   );
 }
