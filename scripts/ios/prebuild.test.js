@@ -8,6 +8,7 @@ import plist from '@expo/plist';
 import configPlugins from 'expo/config-plugins.js';
 import wavefile from 'wavefile';
 import { SOUND_IDS } from '../../core/sounds.js';
+import { FOLDER as SOUNDS } from '../sounds/render.js';
 import { prebuild } from '../testing/prebuild.js';
 import { SHARED_FOLDER, swiftFiles, WIDGET_FOLDER } from './testing/sources.js';
 
@@ -99,7 +100,7 @@ describe('the Xcode project with no settings', () => {
     assert.deepEqual(listedFor(WIDGET), ['Info.plist', 'expo-target.config.js']);
   });
 
-  test("every sound is in the app's bundle, and is short enough for AlarmKit", () => {
+  test("every sound is in the app's bundle, and repeats to just under AlarmKit's limit", () => {
     const sounds = project.filesIn(APP, 'PBXResourcesBuildPhase').filter((f) => f.endsWith('.wav'));
     assert.deepEqual(
       sounds.map((file) => path.basename(file, '.wav')).sort(),
@@ -107,8 +108,14 @@ describe('the Xcode project with no settings', () => {
     );
     for (const file of sounds) {
       const { fmt, data } = new wavefile.WaveFile(readFileSync(path.join(project.ios, file)));
+      const loop = new wavefile.WaveFile(readFileSync(new URL(path.basename(file), SOUNDS)));
+      const seconds = data.chunkSize / fmt.byteRate;
+      assert.deepEqual(fmt, loop.fmt, file);
       assert.equal(fmt.audioFormat, 1, `${file} is not linear PCM`);
-      assert.ok(data.chunkSize / fmt.byteRate < 30, `${file} lasts 30 seconds or more`);
+      assert.ok(seconds > 24 && seconds < 30, `${file} lasts ${seconds} seconds`);
+      assert.equal(data.chunkSize % loop.data.chunkSize, 0, `${file} ends in mid-loop`);
+      const expected = Buffer.alloc(data.chunkSize, loop.data.samples);
+      assert.ok(expected.equals(data.samples), `${file} is not its loop, repeated`);
     }
   });
 
