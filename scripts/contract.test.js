@@ -139,6 +139,13 @@ test('the status has the same fields on every side', async () => {
   assertSame(swiftFields('DueRing'), ring, 'swift');
 });
 
+test('Swift hands JavaScript null for an empty field, where its own encoding would omit it', () => {
+  for (const name of ['AnswerEvent', 'AlarmStatus']) {
+    assert.match(swiftType(name), /func encode\(to encoder: Encoder\)/, name);
+    assert.doesNotMatch(swiftType(name), /encodeIfPresent/, name);
+  }
+});
+
 test('every side has the same answers', () => {
   const expected = [STOP, ...SNOOZES];
   assertSame(all(first(kotlin, /enum class Choice(.*?);/), /\("(.*?)"\)/), expected, 'kotlin');

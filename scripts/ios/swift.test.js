@@ -53,6 +53,18 @@ test('the widget uses nothing that only the app has', () => {
   }
 });
 
+test("no date depends on the phone's calendar, language or 12-hour setting", () => {
+  for (const { file, text } of TARGETS.app) {
+    assert.doesNotMatch(text, /\b(Calendar|DateFormatter|Locale)\b|\.formatted\(/, file);
+  }
+});
+
+test('reading the time cannot set off the zone-change observer, which reads the time', () => {
+  for (const { file, text } of TARGETS.app) {
+    assert.doesNotMatch(text, /resetSystemTimeZone/, file);
+  }
+});
+
 test("an inline module is declared as Expo's generated provider expects", () => {
   const modules = inlineModules.filter(({ text }) => text.includes('ModuleDefinition'));
   assert.ok(modules.some(({ name }) => name === 'AlarmBridge'));
