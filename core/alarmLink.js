@@ -1,5 +1,5 @@
 /** The store's side of docs/alarm-contract.md: apply the journal, then send the plan. */
-import { applyEvent } from './answers.js';
+import { applyEvent, isEvent } from './answers.js';
 import { buildPlan } from './plan.js';
 import { toMs } from './time.js';
 
@@ -42,7 +42,9 @@ export function createAlarmLink({ alarm, repository, agenda, currentTime }) {
     await readStatus();
     const journal = (await call(() => alarm.readEvents())) ?? [];
     const { lastEventId } = repository.device();
-    const fresh = journal.slice(journal.findIndex(({ id }) => id === lastEventId) + 1);
+    const fresh = journal
+      .slice(journal.findIndex(({ id }) => id === lastEventId) + 1)
+      .filter(isEvent);
 
     fresh.forEach((event) => unsaved.set(event.todoId, event));
     for (const event of fresh) await apply(event);
@@ -94,11 +96,12 @@ export function createAlarmLink({ alarm, repository, agenda, currentTime }) {
     status: () =>
       unreachable ? { ...status, problems: [...status.problems, 'planRefused'] } : status,
 
-    /** Silences the ring in this call, before anything is awaited. */
-    async answer(event) {
+    /** Silences the ring, calls `onSilenced`, and only then goes to the system side. */
+    async answer(event, onSilenced) {
       const pending = { ...event, handedOver: false };
       if (event.todoId === TEST_ALARM_ID) status = { ...status, testAt: null };
       else unsaved.set(event.todoId, pending);
+      onSilenced();
       await call(() => alarm.answer(event.todoId, event.occurrenceAt, event.choice));
       pending.handedOver = true;
     },

@@ -4,7 +4,17 @@
  */
 import { completionId, revise } from './records.js';
 import { belongsTo, isCompleted, repeats, uncompletedAfter } from './schedule.js';
-import { calendarDay, dateOf, HOUR, MINUTE, timeOf, toInstant, wallAt } from './time.js';
+import {
+  calendarDay,
+  dateOf,
+  HOUR,
+  isInstant,
+  isWall,
+  MINUTE,
+  timeOf,
+  toInstant,
+  wallAt,
+} from './time.js';
 
 export const STOP = 'stop';
 export const TOMORROW = 'Tomorrow';
@@ -62,6 +72,12 @@ function predatesUndo(aligned, completions, event) {
   if (repeats(aligned.record) && mayBeNew) return false;
   return event.at <= completions.get(event.occurrenceAt)?.undoneAt;
 }
+
+/** A damaged event must not be written into a record, which would then be set aside. */
+export const isEvent = (event) =>
+  isWall(event?.occurrenceAt) &&
+  isInstant(event.at) &&
+  (event.choice === STOP || isInstant(event.snoozedUntil) || isWall(event.snoozedUntil));
 
 /** An event is a fact: it applies to the occurrence that it names, due or not. */
 export function applyEvent(aligned, completions, event) {

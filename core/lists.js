@@ -18,22 +18,31 @@ export function newestFirst(a, b) {
 }
 
 function completedBetween(repository, from, to) {
-  const rows = [];
-  repository.completions().forEach((completion) => {
-    if (completion.completedAt < from || completion.completedAt >= to || completion.undoneAt)
-      return;
-    // A completion can arrive from the cloud before its to-do does.
-    const todo = repository.get(completion.todoId);
-    if (todo) rows.push({ id: completion.id, title: todo.title, todo, completion });
-  });
-  return rows.sort(newestFirst);
+  return (
+    repository
+      .completionsWhere(
+        ({ completedAt, undoneAt }) => completedAt >= from && completedAt < to && !undoneAt
+      )
+      .map((completion) => {
+        const todo = repository.get(completion.todoId);
+        return { id: completion.id, title: todo?.title, todo, completion };
+      })
+      // A completion can arrive from the cloud before its to-do does.
+      .filter(({ todo }) => todo)
+      .sort(newestFirst)
+  );
 }
 
 export const completedToday = (repository, now) =>
   completedBetween(repository, toInstant(startOfDayMs(now.date)), toInstant(now.tomorrowMs));
 
-export const history = (repository, now) =>
-  completedBetween(repository, toInstant(now.ms - HISTORY_WINDOW), '9999');
+export const allCompleted = (repository) => completedBetween(repository, '0000', '9999');
+
+export function withinHistory(rows, now) {
+  const cutoff = toInstant(now.ms - HISTORY_WINDOW);
+  const end = rows.findIndex(({ completion }) => completion.completedAt < cutoff);
+  return end === -1 ? rows : rows.slice(0, end);
+}
 
 /** Splits a list that is in time order, either way round, into { key, dayMs, data } for each day. */
 export function groupByDay(items, msOf) {

@@ -20,19 +20,24 @@ function repeatOf(todo, completions) {
   };
 }
 
+/** By aligned to-do, which is replaced whenever its record or completions change. */
+const knownRepeats = new WeakMap();
+
 function alarmOf(aligned, completions, settings) {
   const todo = aligned.record;
   // The system side moves a repeat on by itself. If the plan did, a clock that ran ahead and was
   // put right would cost the unanswered occurrence and its snooze.
   const movedOn = repeats(todo) && todo.occurrenceAt < aligned.occurrenceAt;
   const { occurrenceAt, snoozedUntil } = movedOn ? todo : aligned;
+  if (repeats(todo) && !knownRepeats.has(aligned))
+    knownRepeats.set(aligned, repeatOf(todo, completions));
   return {
     todoId: todo.id,
     title: todo.title.replace(HALF_CHARACTER, '\ufffd'),
     soundId: playableSound(todo.soundId, settings.defaultSoundId),
     occurrenceAt,
     snoozedUntil,
-    repeat: repeats(todo) ? repeatOf(todo, completions) : null,
+    repeat: knownRepeats.get(aligned) ?? null,
   };
 }
 

@@ -32,7 +32,6 @@ const fitsDefault = (value, fallback) =>
 export function createRepository(storage) {
   const records = new Map();
   const todos = new Map();
-  const completions = new Map();
   const completionsByTodo = new Map();
   const unsent = new Set();
   const asideKeys = new Set();
@@ -45,13 +44,13 @@ export function createRepository(storage) {
     else unsent.delete(record.id);
     if (record.kind === 'todo') todos.set(record.id, record);
     if (record.kind !== 'completion') return;
-    completions.set(record.id, record);
-    if (!completionsByTodo.has(record.todoId)) completionsByTodo.set(record.todoId, new Map());
-    completionsByTodo.get(record.todoId).set(record.occurrenceAt, record);
+    const siblings = completionsByTodo.get(record.todoId);
+    if (siblings) siblings.set(record.occurrenceAt, record);
+    else completionsByTodo.set(record.todoId, new Map().set(record.occurrenceAt, record));
   }
 
   function forget(record) {
-    [records, todos, completions, unsent].forEach((index) => index.delete(record.id));
+    [records, todos, unsent].forEach((index) => index.delete(record.id));
     if (record.kind !== 'completion') return;
     const siblings = completionsByTodo.get(record.todoId);
     siblings?.delete(record.occurrenceAt);
@@ -119,7 +118,13 @@ export function createRepository(storage) {
     get: (id) => records.get(id),
     all: () => [...records.values()],
     todos: () => [...todos.values()],
-    completions: () => [...completions.values()],
+    completionsWhere(wanted) {
+      const found = [];
+      records.forEach(
+        (record) => record.kind === 'completion' && wanted(record) && found.push(record)
+      );
+      return found;
+    },
     completionsOf: (todoId) => completionsByTodo.get(todoId) ?? NO_COMPLETIONS,
     settings: () => records.get(DEFAULT_SETTINGS.id) ?? DEFAULT_SETTINGS,
     device: () => device,

@@ -28,6 +28,6 @@ export function findExpired(agenda, repository, now, { shared }) {
       todo && !leaving.has(todo.id) && !repeats(todo) && todo.dueAt === completion.occurrenceAt
     );
   };
-  const completions = repository.completions().filter((each) => isOld(each) && !decides(each));
+  const completions = repository.completionsWhere((each) => isOld(each) && !decides(each));
   return { todos, completions };
 }

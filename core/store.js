@@ -11,7 +11,7 @@ import { completionId, isReadable, revise } from './records.js';
 import { Refusal } from './refusal.js';
 import { createRepository } from './repository.js';
 import { findExpired } from './retention.js';
-import { takeSnapshot } from './snapshot.js';
+import { createSnapshots } from './snapshot.js';
 import { readNow } from './time.js';
 import { undo } from './undo.js';
 
@@ -23,12 +23,11 @@ export async function openStore({ storage, clock, newId, alarm, notifier }) {
   const repository = createRepository(storage);
   const agenda = createAgenda(repository);
   const link = createAlarmLink({ alarm, repository, agenda, currentTime });
+  const takeSnapshot = createSnapshots({ repository, agenda, link });
   const listeners = new Set();
   let queue = Promise.resolve();
   let snapshot;
   let saveFailed = false;
-  /** Counts changes to the records, so that a screen can tell when a long list is still good. */
-  let revision = 0;
 
   function alignedNow() {
     const now = currentTime();
@@ -37,11 +36,7 @@ export async function openStore({ storage, clock, newId, alarm, notifier }) {
   }
 
   function publish() {
-    snapshot = {
-      ...takeSnapshot({ repository, agenda, link }, alignedNow()),
-      saveFailed,
-      revision,
-    };
+    snapshot = takeSnapshot(alignedNow(), saveFailed);
     listeners.forEach((listener) => listener(snapshot));
   }
 
@@ -167,9 +162,7 @@ export async function openStore({ storage, clock, newId, alarm, notifier }) {
     async answer({ todoId, occurrenceAt, title }, choice) {
       const { morningTime } = repository.settings();
       const event = answerEvent({ todoId, occurrenceAt, choice, morningTime }, currentTime());
-      const handedOver = link.answer(event);
-      publish();
-      await handedOver;
+      await link.answer(event, publish);
       await enqueue(() => {
         if (!saveFailed) return;
         throw new Refusal('storage', "Couldn't save your answer. The app will keep trying.");
@@ -209,9 +202,6 @@ export async function openStore({ storage, clock, newId, alarm, notifier }) {
   };
 
   await repository.load();
-  repository.onChange(() => {
-    revision += 1;
-  });
   withdrawStaleNotifications(repository, notifier);
   await store.refresh();
   return store;

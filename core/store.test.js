@@ -86,6 +86,17 @@ describe('answering', () => {
     assert.deepEqual(titles(device.view().upcoming), ['Call']);
   });
 
+  test('a damaged event costs no to-do, which rings again', async () => {
+    const device = await startDevice({ now });
+    const { id } = await addTodo(device, 'Call', '2031-03-03T06:00');
+    await device.alarm.answer(id, '2031-03-03T06:00', '10 min');
+    (await device.alarm.readEvents())[0].snoozedUntil = 'soon';
+    await device.restart();
+    await device.restart();
+    assert.deepEqual(titles(device.view().ringing), ['Call']);
+    assert.deepEqual(await device.alarm.readEvents(), []);
+  });
+
   test('a plan that cannot be sent shows as a problem until one gets through', async () => {
     const device = await startDevice({ now });
     const { setPlan } = device.alarm;

@@ -2,7 +2,7 @@
  * How values look in storage: one key to a record, each value a JSON object that carries the
  * format version. A new version must go on reading every earlier one.
  */
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 export const RECORD_PREFIX = 'record:';
 export const DEVICE_PREFIX = 'device:';

@@ -54,15 +54,19 @@ export function readNow(ms) {
   return { ms, date, instant: toInstant(ms), tomorrowMs: startOfDayMs(calendarDay(date).next) };
 }
 
-const DATE = /^(19|2\d)\d\d-\d\d-\d\d$/;
-const TIME = /^([01]\d|2[0-3]):[0-5]\d$/;
-const INSTANT =
-  /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])T([01]\d|2[0-3])(:[0-5]\d){2}\.\d{3}Z$/;
+const DATE = '(19|2\\d)\\d\\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\\d|3[01])';
+const TIME = '([01]\\d|2[0-3]):[0-5]\\d';
 
-const matches = (pattern, value) => typeof value === 'string' && pattern.test(value);
+function matching(source) {
+  const pattern = new RegExp(`^${source}$`);
+  return (value) => typeof value === 'string' && pattern.test(value);
+}
 
-export const isDate = (value) => matches(DATE, value) && calendarDay(value) !== null;
-export const isTime = (value) => matches(TIME, value);
-export const isInstant = (value) => matches(INSTANT, value);
-export const isWall = (value) =>
-  typeof value === 'string' && value[10] === 'T' && isDate(dateOf(value)) && isTime(timeOf(value));
+/** Every month has 28 days, so the calendar is asked only about later ones. */
+const onRealDate = (matches) => (value) =>
+  matches(value) && (value.slice(8, 10) <= '28' || calendarDay(dateOf(value)) !== null);
+
+export const isTime = matching(TIME);
+export const isInstant = matching(`${DATE}T${TIME}:[0-5]\\d\\.\\d{3}Z`);
+export const isDate = onRealDate(matching(DATE));
+export const isWall = onRealDate(matching(`${DATE}T${TIME}`));

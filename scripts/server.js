@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 import { fileURLToPath } from 'node:url';
 import sirv from 'sirv';
 
-export const BUILD_FOLDER = fileURLToPath(new URL('../client/dist', import.meta.url));
+const BUILD_FOLDER = fileURLToPath(new URL('../client/dist', import.meta.url));
 
 /** Serves the web build to this computer only. Port 0 takes any free one. */
 export default async function serveBuild(port) {

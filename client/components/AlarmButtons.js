@@ -40,11 +40,13 @@ export default function AlarmButtons({ ring, nowMs }) {
     else say(`Rings again ${formats.at(returnMs(choice, tappedMs), tappedMs)}`);
   }
 
-  function answer(choice) {
+  async function answer(choice) {
     if (!listening.current) return;
     listening.current = false;
     const tappedMs = Date.now();
-    store.answer(ring, choice).then(() => confirmAnswer(choice, tappedMs), fail);
+    await store.answer(ring, choice).then(() => confirmAnswer(choice, tappedMs), fail);
+    // A ring that is somehow still here must stay answerable.
+    listening.current = true;
   }
 
   return (

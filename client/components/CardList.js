@@ -42,7 +42,7 @@ export default function CardList({ sections, header, empty, renderItem = undefin
       onScrollBeginDrag={slot.interrupt}
       stickySectionHeadersEnabled={false}
       // One screenful at first and small batches after, so that no batch holds up a swipe or a ring.
-      initialNumToRender={7}
+      initialNumToRender={6}
       maxToRenderPerBatch={4}
       windowSize={5}
     />

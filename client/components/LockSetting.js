@@ -1,9 +1,17 @@
 import { useQuery } from '@tanstack/react-query';
+import { Platform } from 'react-native';
 import { useSay } from '../contexts/MessageContext';
 import { useRuntime, useSnapshot } from '../contexts/RuntimeContext';
 import { authenticate, canAuthenticate } from '../services/authentication';
 import SettingCard from './SettingCard';
 import Toggle from './Toggle';
+
+const LOCK_NOTE = `Hides your to-dos until you unlock. Alarms still ring and can be answered.${Platform.select(
+  {
+    ios: ' Do not hide the app or use iOS’s own “Require Face ID” on it: both stop its alarms.',
+    default: '',
+  }
+)}`;
 
 export default function LockSetting() {
   const { store } = useRuntime();
@@ -22,7 +30,7 @@ export default function LockSetting() {
       note={
         possible === false
           ? 'Not available: this device offers the app no biometrics or passcode.'
-          : 'Hides your to-dos until you unlock. Alarms still ring and can be answered.'
+          : LOCK_NOTE
       }
       control={
         <Toggle

@@ -50,11 +50,14 @@ export default function SwipeRow({
     presence.measure(event);
   }
 
-  const sliding = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  const sliding = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }), [offset]);
   // The label keeps to the middle of what is uncovered.
-  const following = useAnimatedStyle(() => ({
-    transform: [{ translateX: Math.min(0, offset.get() + ACTION_WIDTH) / 2 }],
-  }));
+  const following = useAnimatedStyle(
+    () => ({
+      transform: [{ translateX: Math.min(0, offset.get() + ACTION_WIDTH) / 2 }],
+    }),
+    [offset]
+  );
 
   const [ground, ink] = destructive
     ? [theme.danger, theme.onDanger]

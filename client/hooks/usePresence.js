@@ -15,10 +15,13 @@ export default function usePresence({ arriving = false, leaving }) {
   }, [leaving, presence]);
 
   return {
-    style: useAnimatedStyle(() => ({
-      marginBottom: (presence.get() - 1) * height.get(),
-      opacity: presence.get(),
-    })),
+    style: useAnimatedStyle(
+      () => ({
+        marginBottom: (presence.get() - 1) * height.get(),
+        opacity: presence.get(),
+      }),
+      [presence, height]
+    ),
     measure: ({ nativeEvent }) => height.set(nativeEvent.layout.height),
   };
 }

@@ -1,27 +1,36 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { groupByDay } from '../../core/lists';
 import { MINUTE, toMs } from '../../core/time';
+import { undoDeadlineMs } from '../../core/undo';
 import BackBar from '../components/BackBar';
 import CardList from '../components/CardList';
 import Notice from '../components/Notice';
 import Screen from '../components/Screen';
 import ScreenTitle from '../components/ScreenTitle';
-import { useSnapshot } from '../contexts/RuntimeContext';
+import { useRuntime, useSnapshot } from '../contexts/RuntimeContext';
 import useCompletedRows from '../hooks/useCompletedRows';
 
 const HOW_TO_UNDO =
   'Swipe left to undo. Rows older than 7 days, and deleted to-dos, cannot be undone.';
 
 export default function History() {
-  const { now, revision, readHistory } = useSnapshot();
-  const minute = Math.floor(now.ms / MINUTE);
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- only these change what it returns
-  const rows = useMemo(readHistory, [revision, minute]);
+  const { store } = useRuntime();
+  const { now, readHistory } = useSnapshot();
+  const rows = useMemo(() => readHistory(), [readHistory]);
   const { listed, renderItem } = useCompletedRows(rows, now, 'history-row');
   const days = useMemo(
     () => groupByDay(listed, ({ completion }) => toMs(completion.completedAt)),
     [listed]
   );
+
+  // The store does not wake for these deadlines, since only this screen shows them.
+  const oldestUndoable = rows.findLast(({ completion }) => undoDeadlineMs(completion) >= now.ms);
+  const deadlineMs = oldestUndoable ? undoDeadlineMs(oldestUndoable.completion) : Infinity;
+  useEffect(() => {
+    const wakeMs = Math.min(deadlineMs + 1, now.ms + MINUTE);
+    const timer = setTimeout(store.advance, Math.max(0, wakeMs - Date.now()));
+    return () => clearTimeout(timer);
+  }, [store, deadlineMs, now]);
 
   return (
     <Screen header={<BackBar />}>

@@ -68,6 +68,8 @@ export default function Today() {
       }
     >
       <CardList
+        // A list remembers every row that it has shown, so each day starts a new one.
+        key={now.date}
         sections={sections}
         header={
           <>

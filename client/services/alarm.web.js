@@ -1,12 +1,14 @@
 /** The alarm contract in a browser, where only the open tab can ring. */
 import { randomUUID } from 'expo-crypto';
+import { isEvent } from '../../core/answers';
 import { createJournalAlarm } from '../../core/journalAlarm';
 import { decode, encode } from '../../core/storedFormat';
 
 const JOURNAL_KEY = 'journal';
 
 const journal = {
-  read: () => decode(localStorage.getItem(JOURNAL_KEY))?.events ?? [],
+  // If it is damaged, what it answered rings again.
+  read: () => [decode(localStorage.getItem(JOURNAL_KEY))?.events].flat().filter(isEvent),
   write: (events) => localStorage.setItem(JOURNAL_KEY, encode({ events })),
 };
 

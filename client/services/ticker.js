@@ -4,22 +4,24 @@ import startTimer from './timer';
 /** Timers stall while a computer sleeps and know nothing of a changed clock, so none is long. */
 const LONGEST_WAIT = 31_000;
 
+const readZone = () => new Date().getTimezoneOffset();
+
 /** Moves the store along with the clock, and refreshes it on each return to the app. */
 export default function startTicker(store) {
   let cancel = () => {};
-  let zoneOffset = new Date().getTimezoneOffset();
-
-  function wake() {
-    const previous = zoneOffset;
-    zoneOffset = new Date().getTimezoneOffset();
-    if (zoneOffset === previous) store.advance();
-    else store.refresh();
-  }
+  let zone = readZone();
 
   function arm() {
+    const { now, nextChangeMs } = store.getSnapshot();
+    const wake = () => {
+      const travelled = zone !== readZone();
+      zone = readZone();
+      if (travelled) store.refresh();
+      else if (Date.now() >= nextChangeMs || Date.now() < now.ms) store.advance();
+      else arm();
+    };
     cancel();
-    const delay = store.getSnapshot().nextChangeMs - Date.now();
-    cancel = startTimer(wake, Math.max(0, Math.min(delay, LONGEST_WAIT)));
+    cancel = startTimer(wake, Math.max(0, Math.min(nextChangeMs - Date.now(), LONGEST_WAIT)));
   }
 
   arm();

@@ -20,7 +20,7 @@ export const readScenarios = (file) => JSON.parse(readFileSync(file, 'utf8'));
  * A subject is what a scenario is played on. Another kind of subject can put a system alarm
  * between the steps and the store.
  */
-export async function storeSubject(now) {
+async function storeSubject(now) {
   const device = await startDevice({ now });
   return {
     /** The zone, which is in process.env.TZ, or the clock has changed. */

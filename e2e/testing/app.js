@@ -29,7 +29,7 @@ export async function fillStorage(page, url, entries) {
   );
 }
 
-export function driveApp(page, url) {
+function driveApp(page, url) {
   const button = (name) => page.getByRole('button', { name, exact: typeof name === 'string' });
   const rows = (kind) => (title) => page.getByTestId(`${kind}-row`).filter({ hasText: title });
   const app = {

@@ -13,7 +13,7 @@ import { DAY, toInstant, toMs } from '../../../core/time.js';
 import { createPhone, Killed } from './phone.js';
 
 /** How long a killed process may stay dead. */
-export const REVIVAL = 30_000;
+const REVIVAL = 30_000;
 
 const keyOf = ({ todoId, occurrenceAt }) => `${todoId} ${occurrenceAt}`;
 
