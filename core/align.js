@@ -10,7 +10,7 @@ import {
   scheduledBefore,
   skipCompleted,
 } from './schedule.js';
-import { toMs } from './time.js';
+import { DAY, toMs } from './time.js';
 
 function result(todo, status, occurrenceAt, snoozedUntil, nextFireAt, ringFor, validUntilMs) {
   return {
@@ -31,15 +31,18 @@ function result(todo, status, occurrenceAt, snoozedUntil, nextFireAt, ringFor, v
 
 const finished = (todo, status) => result(todo, status, null, null, null, null, Infinity);
 
-function alignOneOff(todo, completions) {
+/** No snooze is this long, so one that is was made on a clock that has since been put right. */
+const IMPOSSIBLE_SNOOZE = 7 * DAY;
+
+function alignOneOff(todo, completions, now) {
   const completion = completions.get(todo.dueAt);
   // The completion is written first and may sync first, so where there is one, it decides.
   if (completion ? completion.undoneAt === null : todo.status === 'done') {
     return finished(todo, 'done');
   }
-  const soonest = completion?.ringsAgainAt;
-  const snoozedLater = !soonest || toMs(todo.snoozedUntil) > toMs(soonest);
-  const snooze = snoozedLater ? todo.snoozedUntil : soonest;
+  const snooze = [todo.snoozedUntil, completion?.ringsAgainAt]
+    .filter((time) => time && toMs(time) - now.ms < IMPOSSIBLE_SNOOZE)
+    .reduce((later, time) => (toMs(later) > toMs(time) ? later : time), null);
   return result(todo, 'active', todo.dueAt, snooze, snooze ?? todo.dueAt, todo.dueAt, Infinity);
 }
 
@@ -78,5 +81,5 @@ export function align(todo, completions, now, reopenedAt = null) {
   if (todo.status === 'deleted') return finished(todo, 'deleted');
   return repeats(todo)
     ? alignRepeat(todo, completions, now, reopenedAt)
-    : alignOneOff(todo, completions);
+    : alignOneOff(todo, completions, now);
 }

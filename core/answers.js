@@ -13,6 +13,7 @@ import {
   MINUTE,
   timeOf,
   toInstant,
+  toMs,
   wallAt,
 } from './time.js';
 
@@ -66,10 +67,10 @@ function snooze({ record: todo }, completions, { occurrenceAt, choice, at, snooz
 }
 
 function predatesUndo(aligned, completions, event) {
-  // A repeat's undone occurrence can ring again before the time of its undo, if the clock is set
-  // back. So its snoozes always count, and so does a Stop while it is open.
-  const mayBeNew = event.choice !== STOP || aligned.occurrenceAt === event.occurrenceAt;
-  if (repeats(aligned.record) && mayBeNew) return false;
+  // A clock set back makes a new answer look old. So an answer counts if its ring was due by then,
+  // and a repeat's snooze always does: the system may have opened an occurrence that the app has not.
+  const wasDue = aligned.ringFor === event.occurrenceAt && toMs(event.at) >= aligned.fireMs;
+  if (wasDue || (repeats(aligned.record) && event.choice !== STOP)) return false;
   return event.at <= completions.get(event.occurrenceAt)?.undoneAt;
 }
 

@@ -37,7 +37,8 @@ export async function openStore({ storage, clock, newId, alarm, notifier }) {
 
   function publish() {
     snapshot = takeSnapshot(alignedNow(), saveFailed);
-    listeners.forEach((listener) => listener(snapshot));
+    // A listener's fault is reported as a rejection, and costs no answer, plan or other listener.
+    listeners.forEach(async (listener) => listener(snapshot));
   }
 
   /** Work that nobody waits for. Its failure shows on Today, and each later turn tries again. */
@@ -50,19 +51,25 @@ export async function openStore({ storage, clock, newId, alarm, notifier }) {
     }
   }
 
+  const snapshotIsBehind = () =>
+    saveFailed ||
+    snapshot.saveFailed ||
+    snapshot.active !== agenda.active() ||
+    JSON.stringify(snapshot.alarm) !== JSON.stringify(link.status());
+
+  /** With no command, it only catches up with the alarm, and publishes only if that had news. */
   async function turn(command, { force = false }) {
     saveFailed = false;
     await inBackground(link.pull);
     const journalApplied = !saveFailed;
+    const now = alignedNow();
     try {
-      return await command(alignedNow());
+      return await command?.(now);
     } finally {
-      publish();
-      const before = link.status();
+      if (command || snapshotIsBehind()) publish();
       if (journalApplied) await inBackground(() => link.push({ force }));
       await inBackground(agenda.saveReopened);
-      const changed = saveFailed !== snapshot.saveFailed || snapshot.active !== agenda.active();
-      if (changed || JSON.stringify(link.status()) !== JSON.stringify(before)) publish();
+      if (snapshotIsBehind()) publish();
     }
   }
 
@@ -116,7 +123,7 @@ export async function openStore({ storage, clock, newId, alarm, notifier }) {
     advance() {
       const { date } = snapshot.now;
       publish();
-      return snapshot.now.date === date ? enqueue(() => {}) : store.refresh();
+      return snapshot.now.date === date ? enqueue(null) : store.refresh();
     },
 
     /** Resolves to the aligned to-do. */

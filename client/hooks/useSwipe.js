@@ -4,6 +4,7 @@ import { useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { GLIDE } from '../constants/motion';
 import { useInterruption } from '../contexts/InterruptionContext';
+import forgetGesture from '../services/gestures';
 import { tap } from '../services/haptics';
 
 export const ACTION_WIDTH = 96;
@@ -74,6 +75,9 @@ export default function useSwipe({ width, onFullSwipe }) {
       ? pan.activeOffsetX([-SIDEWAYS, SIDEWAYS])
       : pan.activeOffsetX(-SIDEWAYS).failOffsetX(SIDEWAYS);
   }, [isOpen, hasFullSwipe, slot, open, close, offset, origin, armed, interrupted, width]);
+
+  const [firstGesture] = useState(gesture);
+  useEffect(() => () => forgetGesture(firstGesture), [firstGesture]);
 
   return { gesture, offset, isOpen, open, close, release };
 }

@@ -1,0 +1,2 @@
+/** On a phone, gesture-handler forgets an unmounted gesture by itself. */
+export default function forgetGesture() {}
