@@ -229,6 +229,13 @@ test('Test alarm rings in ten seconds and records nothing', async ({ app, page }
   expect(await stored()).toEqual(before);
 });
 
+test('it fills a wide window too', async ({ app, page }) => {
+  await page.setViewportSize({ width: 1280, height: 720 });
+  await ring(app, todos(PILLS));
+  expect(await app.alarm.boundingBox()).toEqual({ x: 0, y: 0, width: 1280, height: 720 });
+  expect((await app.button(/^Stop/).boundingBox()).width).toBeLessThan(600);
+});
+
 test.describe('on a 320-point screen', () => {
   test.use({ viewport: { width: 320, height: 568 } });
 

@@ -22,6 +22,11 @@
         max-width: 600px;
         margin: 0 auto;
       }
+      /* The alarm, the lock and a dialog fill a wide window, and keep their contents to the column. */
+      #root [role='alertdialog'] {
+        position: fixed;
+        border-inline: max(0px, 50vw - 300px) solid transparent;
+      }
     </style>
     <script>
       // The chosen theme's ground, before the app has loaded.

@@ -18,8 +18,8 @@ export default (theme) =>
     queue: { paddingTop: 12, textAlign: 'center' },
     notice: { paddingBottom: 8, paddingHorizontal: GUTTER, textAlign: 'center' },
     snoozeHeading: { paddingBottom: 6, paddingTop: 6, textAlign: 'center' },
-    snoozes: { flexDirection: 'row', gap: 8, paddingHorizontal: 12 },
-    snooze: { flexBasis: 'auto', flexGrow: 1, flexShrink: 1, paddingHorizontal: 4 },
-    stop: { margin: 12, marginBottom: GUTTER, marginTop: 32, minHeight: 96 },
+    snoozes: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingHorizontal: 12 },
+    snooze: { flexGrow: 1, paddingHorizontal: 4, paddingVertical: 8 },
+    stop: { margin: 12, marginBottom: GUTTER, marginTop: 32, minHeight: 96, paddingHorizontal: 4 },
     stopLabel: { fontSize: 34 },
   });

@@ -5,6 +5,7 @@ export const fieldStyle = (theme) => ({
   backgroundColor: theme.bar,
   borderRadius: BUTTON_RADIUS,
   borderColor: theme.line,
+  borderStyle: 'solid',
   borderWidth: 1,
   color: theme.text,
   fontFamily: 'System',
